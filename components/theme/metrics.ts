@@ -8,3 +8,13 @@ export const HEADER_HEIGHT = 64;
 export const MAX_CONTENT_WIDTH = 720;
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.45;
+
+/** Fixed bars cap the text scale, so that large text leaves room for the body. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
+/** Limits content to a readable width and centres it on a tablet. */
+export const centeredContentStyle = {
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  alignSelf: 'center',
+} as const;

@@ -1,0 +1,148 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { makeStyles } from '@rneui/themed';
+import { useRef, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { SheetOverlays } from './OverlayProvider';
+import { SquareButton } from './SquareButton';
+import { MAX_CONTENT_WIDTH, radius, SCREEN_PADDING, spacing } from './theme';
+
+const ANIMATION_CONFIG = { duration: 200 };
+
+type ActionSheetProps = PropsWithChildren<{
+  isOpen: boolean;
+  /** Requests closing; the sheet stays open until `isOpen` is false. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+}>;
+
+/**
+ * A native Modal hosts the sheet instead of the library's portal. The children therefore keep
+ * the caller's React context, and the platform handles the back button and screen-reader focus.
+ */
+export function ActionSheet({ isOpen, onClose, title, subtitle, children }: ActionSheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheet>(null);
+
+  if (!isOpen) return null;
+
+  function handleSheetClosed() {
+    onClose();
+    // The caller may keep `isOpen` true, for example to ask about unsaved text.
+    sheetRef.current?.expand();
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View style={styles.fill} onAccessibilityEscape={onClose}>
+            <BottomSheet
+              ref={sheetRef}
+              enablePanDownToClose
+              onClose={handleSheetClosed}
+              animationConfigs={ANIMATION_CONFIG}
+              topInset={insets.top}
+              // The defaults merge the whole sheet into one accessibility element.
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              backdropComponent={SheetBackdrop}
+              backgroundComponent={SheetBackground}
+              handleComponent={SheetHandle}
+              style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+            >
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View style={[styles.content, { paddingBottom: insets.bottom + SCREEN_PADDING }]}>
+                  <View style={styles.header}>
+                    <View style={styles.fill}>
+                      <AppText role="heading" aria-level={2} variant="title">
+                        {title}
+                      </AppText>
+                      {!!subtitle && <AppText variant="caption">{subtitle}</AppText>}
+                    </View>
+                    <SquareButton
+                      variant="plain"
+                      icon="close"
+                      label={t('common.close')}
+                      onPress={onClose}
+                      style={styles.closeButton}
+                    />
+                  </View>
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </View>
+        </KeyboardAvoidingView>
+        <SheetOverlays />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel=""
+      style={[props.style, styles.backdrop]}
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  backdrop: { backgroundColor: colors.backdrop },
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  handleArea: { alignItems: 'center', paddingVertical: 10 },
+  handle: { width: 40, height: 4, borderRadius: 2, backgroundColor: colors.border },
+  content: { gap: 10, paddingHorizontal: SCREEN_PADDING },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  closeButton: { alignSelf: 'flex-start', marginRight: -spacing.sm },
+}));

@@ -1,0 +1,58 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+} from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { ToastView, type Toast, type ToastPosition } from './ToastView';
+
+const DEFAULT_DURATION_MS = 3000;
+const EXTENDED_DURATION_MS = 6000;
+
+type ShowToast = (toast: Toast) => void;
+
+const ShowToastContext = createContext<ShowToast | null>(null);
+const VisibleToastContext = createContext<{ toast: Toast; onDismiss: () => void } | null>(null);
+
+function getDurationMs({ durationMs, action, tone }: Toast): number {
+  return durationMs ?? (action || tone === 'danger' ? EXTENDED_DURATION_MS : DEFAULT_DURATION_MS);
+}
+
+export function ToastProvider({ children }: PropsWithChildren) {
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  const showToast = useCallback<ShowToast>((nextToast) => {
+    setToast({ ...nextToast });
+    AccessibilityInfo.announceForAccessibility(nextToast.message);
+  }, []);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(null), getDurationMs(toast));
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ShowToastContext value={showToast}>
+      <VisibleToastContext value={toast && { toast, onDismiss: () => setToast(null) }}>
+        {children}
+      </VisibleToastContext>
+    </ShowToastContext>
+  );
+}
+
+export function ToastOutlet({ position }: { position: ToastPosition }) {
+  const visibleToast = useContext(VisibleToastContext);
+  return visibleToast && <ToastView {...visibleToast} position={position} />;
+}
+
+/** Returns a stable function that displays a toast, replacing the current one. */
+export function useToast(): ShowToast {
+  const showToast = useContext(ShowToastContext);
+  if (!showToast) throw new Error('useToast requires a ToastProvider ancestor');
+  return showToast;
+}
