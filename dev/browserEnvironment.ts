@@ -1,0 +1,39 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { DeviceServices } from '@/services/device/DeviceServices';
+import { lifecycle } from '@/services/device/lifecycle';
+import { localization } from '@/services/device/localization';
+import { openDatabase } from '@/services/device/openDatabase';
+import { resolveApiUrl } from '@/services/device/resolveApiUrl';
+
+import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
+import { connectivity } from './browser/connectivity';
+import { createCamera } from './browser/createCamera';
+import { createNotifications } from './browser/createNotifications';
+import { printer } from './browser/printer';
+import { sharing } from './browser/sharing';
+import { tokenStore } from './browser/tokenStore';
+
+export function createEnvironment() {
+  const device: DeviceServices = {
+    openDatabase,
+    createUuid: randomUUID,
+    tokenStore,
+    connectivity,
+    lifecycle,
+    haptics: { signalSuccess: () => undefined, signalError: () => undefined },
+    camera: createCamera(),
+    printer,
+    sharing,
+    notifications: createNotifications(),
+    localization,
+    DateTimePicker: BrowserDateTimePicker,
+  };
+  const apiUrl = resolveApiUrl({
+    configuredUrl: process.env.EXPO_PUBLIC_API_URL,
+    bundlerAddress: location.host,
+    // The end-to-end tests serve the page and the API from one port.
+    developmentPort: process.env.EXPO_PUBLIC_API_PORT ?? location.port,
+  });
+  return { device, apiUrl };
+}
