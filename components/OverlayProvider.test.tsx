@@ -1,0 +1,84 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { renderComponent } from '@/test/renderComponent';
+
+import { ActionButton } from './ActionButton';
+import { ActionSheet } from './ActionSheet';
+import { useConfirm } from './ConfirmProvider';
+import { useToast } from './ToastProvider';
+import type { Toast } from './ToastView';
+
+function ToastTrigger({ toast }: { toast: Toast }) {
+  const showToast = useToast();
+  return <ActionButton label="Show" onPress={() => showToast(toast)} />;
+}
+
+function ConfirmTrigger({ onResult }: { onResult: (isConfirmed: boolean) => void }) {
+  const confirm = useConfirm();
+  return (
+    <ActionButton
+      label="Ask"
+      onPress={() => confirm({ title: 'Delete row A?', confirmLabel: 'Delete' }).then(onResult)}
+    />
+  );
+}
+
+function pressButton(name: string) {
+  return userEvent.press(screen.getByRole('button', { name }));
+}
+
+afterEach(() => jest.useRealTimers());
+
+describe('useConfirm', () => {
+  it.each([
+    { buttonName: 'Delete', expected: true },
+    { buttonName: 'Cancel', expected: false },
+  ])('resolves to $expected after $buttonName', async ({ buttonName, expected }) => {
+    const onResult = jest.fn();
+    renderComponent(<ConfirmTrigger onResult={onResult} />);
+    await pressButton('Ask');
+
+    await pressButton(buttonName);
+
+    await waitFor(() => expect(onResult).toHaveBeenCalledWith(expected));
+    expect(screen.queryByText('Delete row A?')).toBeNull();
+  });
+});
+
+describe('useToast', () => {
+  it('hides the toast after durationMs', () => {
+    jest.useFakeTimers();
+    renderComponent(<ToastTrigger toast={{ message: 'Saved', durationMs: 1000 }} />);
+    fireEvent.press(screen.getByRole('button', { name: 'Show' }));
+    const toastText = screen.getByText('Saved');
+
+    act(() => jest.advanceTimersByTime(1000));
+
+    expect(toastText).not.toBeOnTheScreen();
+  });
+
+  it('runs the action and hides the toast', async () => {
+    const onPress = jest.fn();
+    renderComponent(
+      <ToastTrigger toast={{ message: 'Saved', action: { label: 'Undo', onPress } }} />,
+    );
+    await pressButton('Show');
+
+    await pressButton('Undo');
+
+    expect(onPress).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText('Saved')).toBeNull();
+  });
+
+  it('shows one toast while a sheet is open', async () => {
+    renderComponent(
+      <ActionSheet isOpen title="A-003" onClose={jest.fn()}>
+        <ToastTrigger toast={{ message: 'Saved' }} />
+      </ActionSheet>,
+    );
+
+    await pressButton('Show');
+
+    expect(screen.getAllByText('Saved', { includeHiddenElements: true })).toHaveLength(1);
+  });
+});
