@@ -16,7 +16,6 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-  BottomSheetModal: jest.requireActual('./stubs/StubBottomSheetModal').StubBottomSheetModal,
 }));
 
 // Jest has no layout engine, and FlashList mounts no item in a viewport of zero size.

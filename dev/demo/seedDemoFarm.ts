@@ -1,0 +1,29 @@
+import { createAccount, type Backend } from '../backend/accounts';
+import { FarmClient } from '../backend/FarmClient';
+import { createCalendar } from './createCalendar';
+import { createRandom } from './createRandom';
+import { DEMO_LOGINS } from './demoLogins';
+import { seedCrabHistory } from './seedCrabHistory';
+import { seedCurrentState } from './seedCurrentState';
+import { seedLayout } from './seedLayout';
+import { seedReadings } from './seedReadings';
+
+const RANDOM_SEED = 20_260_101;
+
+/** Creates the demo farm through the API, and returns a client for each of its two members. */
+export async function seedDemoFarm(backend: Backend, logins = DEMO_LOGINS) {
+  const ownerAccount = await createAccount(backend, logins.owner);
+  const workerAccount = await createAccount(backend, logins.worker);
+  const timezone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const owner = await FarmClient.create(ownerAccount, { timezone });
+  const worker = await owner.addWorker(workerAccount);
+
+  const calendar = createCalendar(new Date());
+  const random = createRandom(RANDOM_SEED);
+  const context = { owner, worker, calendar, random };
+
+  await seedLayout(owner);
+  await seedReadings(worker, calendar, random);
+  await seedCurrentState(await seedCrabHistory(context), context);
+  return { owner, worker };
+}
