@@ -1,0 +1,44 @@
+package validation
+
+import (
+	"encoding/json"
+
+	"github.com/google/uuid"
+
+	"brackish/server/internal/domain"
+)
+
+// Item is one element of a request's `items`. A bad element does not fail the body: the handler
+// first skips the ids that are already stored, and then names every rejected item.
+type Item[T any] struct {
+	// ID is uuid.Nil when the id is missing or malformed; Errors then says so.
+	ID uuid.UUID
+	// SentID is the id as the client wrote it, for FieldError.ItemID.
+	SentID string
+	// Value is complete only when Errors is empty.
+	Value T
+	// Errors holds the violations of the item's schema, each with ItemID set.
+	Errors []domain.FieldError
+}
+
+// UnmarshalJSON records the item's errors instead of returning them.
+func (item *Item[T]) UnmarshalJSON(data []byte) error {
+	var identity struct {
+		ID string `json:"id"`
+	}
+	// decodeObject reports an id of the wrong type.
+	_ = json.Unmarshal(data, &identity)
+	item.SentID = identity.ID
+	if id, err := uuid.Parse(identity.ID); err == nil {
+		item.ID = id
+	}
+
+	var err error
+	if item.Errors, err = decodeObject(data, &item.Value); err != nil {
+		item.Errors = []domain.FieldError{domain.NewFieldError("items", domain.FieldInvalid, "item is not a JSON object")}
+	}
+	for index := range item.Errors {
+		item.Errors[index].ItemID = item.SentID
+	}
+	return nil
+}
