@@ -11,9 +11,9 @@ import { seedReadings } from './seedReadings';
 const RANDOM_SEED = 20_260_101;
 
 /** Creates the demo farm through the API, and returns a client for each of its two members. */
-export async function seedDemoFarm(backend: Backend, logins = DEMO_LOGINS) {
-  const ownerAccount = await createAccount(backend, logins.owner);
-  const workerAccount = await createAccount(backend, logins.worker);
+export async function seedDemoFarm(backend: Backend) {
+  const ownerAccount = await createAccount(backend, DEMO_LOGINS.owner);
+  const workerAccount = await createAccount(backend, DEMO_LOGINS.worker);
   const timezone = Intl.DateTimeFormat().resolvedOptions().timeZone;
   const owner = await FarmClient.create(ownerAccount, { timezone });
   const worker = await owner.addWorker(workerAccount);
