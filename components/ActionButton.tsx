@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: CONTROL_HEIGHT,
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: 14,
     paddingVertical: spacing.sm,
   },
   small: {

@@ -18,6 +18,7 @@ import { SquareButton } from './SquareButton';
 import { MAX_CONTENT_WIDTH, radius, SCREEN_PADDING, spacing } from './theme';
 
 const ANIMATION_CONFIG = { duration: 200 };
+const MIN_BACKDROP_HEIGHT = 44;
 
 type ActionSheetProps = PropsWithChildren<{
   isOpen: boolean;
@@ -56,13 +57,16 @@ export function ActionSheet({ isOpen, onClose, title, subtitle, children }: Acti
     >
       <GestureHandlerRootView style={styles.fill}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View style={styles.fill} onAccessibilityEscape={onClose}>
+          {/* Takes the initial keyboard focus while the sheet's controls are still off screen. */}
+          <View tabIndex={-1} style={styles.container} onAccessibilityEscape={onClose}>
             <BottomSheet
               ref={sheetRef}
               enablePanDownToClose
               onClose={handleSheetClosed}
               animationConfigs={ANIMATION_CONFIG}
-              topInset={insets.top}
+              topInset={insets.top + MIN_BACKDROP_HEIGHT}
+              enableOverDrag={false}
+              overDragResistanceFactor={0}
               // The defaults merge the whole sheet into one accessibility element.
               accessible={false}
               accessibilityRole={null}
@@ -133,6 +137,7 @@ function SheetHandle() {
 
 const useStyles = makeStyles(({ colors }) => ({
   fill: { flex: 1 },
+  container: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   backdrop: { backgroundColor: colors.backdrop },
   background: {
     borderTopLeftRadius: radius.sheet,

@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
   },
   texts: { maxWidth: 340, gap: spacing.sm },
-  action: { minWidth: 200 },
+  action: { minWidth: 220 },
 });

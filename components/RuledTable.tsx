@@ -1,17 +1,19 @@
 import { makeStyles } from '@rneui/themed';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type TextStyle } from 'react-native';
 
 import { AppText } from './AppText';
 import { PressTarget } from './PressTarget';
 import { MIN_TOUCH_SIZE, spacing, type ColorToken } from './theme';
 
-/** The narrowest legible width of a column with `flex` 1, at normal text size. */
-const MIN_COLUMN_WIDTH = 42;
+/** The width of a tabular digit at normal text size, rounded up. */
+const CHARACTER_WIDTH = 9;
+const MAX_COLUMN_WIDTH = 126;
 
 export type TableColumn<Row> = {
   title: string;
   getText: (row: Row) => string;
   getColor?: (row: Row) => ColorToken | undefined;
+  /** The column's share of the spare width. */
   flex?: number;
   isBold?: boolean;
 };
@@ -28,15 +30,24 @@ function describeRow<Row>(columns: readonly TableColumn<Row>[], row: Row): strin
   return columns.map((column) => `${column.title} ${column.getText(row)}`).join(', ');
 }
 
-function getCellStyle<Row>({ flex = 1 }: TableColumn<Row>, index: number) {
-  return { flex, textAlign: index === 0 ? 'left' : 'right' } as const;
+/** Sizes a column by its longest text, so that no figure breaks across lines. */
+function estimateColumnWidth<Row>(column: TableColumn<Row>, rows: readonly Row[]): number {
+  const texts = [...column.title.split(' '), ...rows.map((row) => column.getText(row))];
+  return Math.min(
+    MAX_COLUMN_WIDTH,
+    Math.max(...texts.map((text) => text.length)) * CHARACTER_WIDTH,
+  );
 }
 
 export function RuledTable<Row>({ columns, rows, getRowKey, onPressRow }: RuledTableProps<Row>) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const totalFlex = columns.reduce((sum, { flex = 1 }) => sum + flex, 0);
-  const minWidth = totalFlex * MIN_COLUMN_WIDTH * fontScale;
+  const widths = columns.map((column) => estimateColumnWidth(column, rows) * fontScale);
+  const minWidth = widths.reduce((sum, width) => sum + width + spacing.xs, -spacing.xs);
+
+  function getCellStyle({ flex = 1 }: TableColumn<Row>, index: number): TextStyle {
+    return { width: widths[index], flexGrow: flex, textAlign: index === 0 ? 'left' : 'right' };
+  }
 
   function renderRow(row: Row) {
     const rowProps = {

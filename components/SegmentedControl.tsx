@@ -63,7 +63,7 @@ const useStyles = makeStyles(({ colors }) => ({
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xs,
     borderRadius: radius.field,
   },

@@ -1,7 +1,9 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { makeStyles } from '@rneui/themed';
+import { View } from 'react-native';
 
 import { AppText } from './AppText';
-import { CONTROL_HEIGHT, spacing, useColors } from './theme';
+import { PressTarget } from './PressTarget';
+import { CONTROL_HEIGHT, spacing } from './theme';
 
 type SwitchFieldProps = {
   label: string;
@@ -11,29 +13,31 @@ type SwitchFieldProps = {
   disabled?: boolean;
 };
 
+/** The whole row toggles, because the platform's switch is below the minimum touch size. */
 export function SwitchField({ label, description, value, onChange, disabled }: SwitchFieldProps) {
-  const colors = useColors();
+  const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <PressTarget
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={description}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
       <View style={styles.texts}>
         <AppText weight="semibold">{label}</AppText>
         {!!description && <AppText variant="caption">{description}</AppText>}
       </View>
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        disabled={disabled}
-        hitSlop={spacing.md}
-        trackColor={{ false: colors.controlBorder, true: colors.accent }}
-        thumbColor={colors.onBrand}
-        ios_backgroundColor={colors.controlBorder}
-      />
-    </View>
+      <View style={[styles.track, value && styles.checkedTrack]}>
+        <View style={styles.thumb} />
+      </View>
+    </PressTarget>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   row: {
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
@@ -42,4 +46,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   texts: { flex: 1, gap: 2 },
-});
+  track: { width: 50, padding: 3, borderRadius: 15, backgroundColor: colors.controlBorder },
+  checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  thumb: { width: 24, height: 24, borderRadius: 12, backgroundColor: colors.onPrimary },
+}));
