@@ -1,0 +1,143 @@
+package store
+
+import (
+	"context"
+	"encoding/json"
+
+	"github.com/google/uuid"
+
+	"brackish/server/internal/domain"
+)
+
+// RecordCrabItems stores a batch whose items are all of the given kind.
+func (s *Store) RecordCrabItems(ctx context.Context, caller domain.Caller, kind domain.ItemKind, batch domain.Batch[domain.CrabItem]) (int64, error) {
+	return writeItems(ctx, s, caller.FarmID, batch, &crabItemWriter{userID: caller.UserID, kind: kind})
+}
+
+type crabItemWriter struct {
+	userID  uuid.UUID
+	kind    domain.ItemKind
+	changes *domain.CrabChangeSet
+}
+
+func (w *crabItemWriter) load(tx *farmTx, batch domain.Batch[domain.CrabItem]) ([]uuid.UUID, error) {
+	records, err := loadReferencedRecords(tx, domain.ListCrabReferences(batch))
+	if err != nil {
+		return nil, err
+	}
+	w.changes = domain.NewCrabChangeSet(records, tx.Now, tx.Location)
+
+	// An entry of another kind is not a repeat of the item, which the change set then rejects.
+	var storedIDs []uuid.UUID
+	for _, entry := range records.Entries {
+		if entry.GetItemKind() == w.kind {
+			storedIDs = append(storedIDs, entry.ID)
+		}
+	}
+	return storedIDs, nil
+}
+
+func (w *crabItemWriter) apply(item domain.CrabItem) *domain.FieldError {
+	return w.changes.Apply(item)
+}
+
+func (w *crabItemWriter) save(tx *farmTx) error {
+	if err := execWithJSON(tx, upsertCrabsSQL, w.changes.ListChangedCrabs(), tx.FarmID); err != nil {
+		return err
+	}
+	if err := execWithJSON(tx, upsertIssuesSQL, w.changes.ListChangedIssues(), tx.FarmID); err != nil {
+		return err
+	}
+	if err := execWithJSON(tx, insertEntriesSQL, w.changes.ListEntries(), tx.FarmID, w.userID); err != nil {
+		return err
+	}
+	return stampBoxes(tx, w.changes.ListChangedBoxIDs())
+}
+
+func loadReferencedRecords(tx *farmTx, references domain.CrabReferences) (records domain.ReferencedRecords, err error) {
+	if records.Statuses, err = listStatuses(tx.DB, tx.FarmID); err != nil {
+		return records, err
+	}
+	records.Entries, err = findByIDs[domain.TimelineEntry](tx, references.EntryIDs,
+		"SELECT id, type, transfer_box_id FROM timeline_entries WHERE farm_id = ? AND id = ANY(?)")
+	if err != nil {
+		return records, err
+	}
+	records.Boxes, err = findByIDs[domain.Box](tx, references.BoxIDs,
+		"SELECT id, code, deleted_at FROM boxes WHERE farm_id = ? AND id = ANY(?)")
+	if err != nil {
+		return records, err
+	}
+	if records.OccupiedBoxIDs, err = listOccupiedBoxIDs(tx, references.BoxIDs); err != nil {
+		return records, err
+	}
+	records.Issues, err = findByIDs[domain.Issue](tx, references.IssueIDs,
+		"SELECT * FROM issues WHERE farm_id = ? AND id = ANY(?)")
+	if err != nil {
+		return records, err
+	}
+	crabIDs := references.CrabIDs
+	for _, issue := range records.Issues {
+		crabIDs = append(crabIDs, issue.LineageID)
+	}
+	records.Crabs, err = findByIDs[domain.Crab](tx, crabIDs, `
+		SELECT * FROM crabs
+		WHERE (farm_id, lineage_id) IN (SELECT farm_id, lineage_id FROM crabs WHERE farm_id = ? AND id = ANY(?))`)
+	return records, err
+}
+
+// findByIDs runs a query whose parameters are the farm's id and ids, unless ids is empty.
+func findByIDs[T any](tx *farmTx, ids []uuid.UUID, query string) ([]T, error) {
+	if len(ids) == 0 {
+		return nil, nil
+	}
+	var records []T
+	err := tx.Raw(query, tx.FarmID, toArray(ids)).Scan(&records).Error
+	return records, err
+}
+
+// execWithJSON runs statement with records as a JSON array in its last parameter, unless it is empty.
+func execWithJSON[T any](tx *farmTx, statement string, records []T, parameters ...any) error {
+	if len(records) == 0 {
+		return nil
+	}
+	encoded, err := json.Marshal(records)
+	if err != nil {
+		return err
+	}
+	return tx.Exec(statement, append(parameters, string(encoded))...).Error
+}
+
+const upsertCrabsSQL = `
+	INSERT INTO crabs (farm_id, id, lineage_id, previous_crab_id, box_id, state, status_id, status_at,
+		stocked_at, ended_at, sex, lot, stocked_weight_decigrams, weight_decigrams, weighed_at,
+		is_reweighed, removal_weight_decigrams, last_fed_at, last_checked_at, grade, cause)
+	SELECT ?, id, lineage_id, previous_crab_id, box_id, state, status_id, status_at,
+		stocked_at, ended_at, sex, lot, stocked_weight_decigrams, weight_decigrams, weighed_at,
+		is_reweighed, removal_weight_decigrams, last_fed_at, last_checked_at, grade, cause
+	FROM json_populate_recordset(NULL::crabs, ?)
+	ON CONFLICT (farm_id, id) DO UPDATE SET
+		state = excluded.state, ended_at = excluded.ended_at,
+		status_id = excluded.status_id, status_at = excluded.status_at,
+		weight_decigrams = excluded.weight_decigrams, weighed_at = excluded.weighed_at,
+		is_reweighed = excluded.is_reweighed, removal_weight_decigrams = excluded.removal_weight_decigrams,
+		last_fed_at = excluded.last_fed_at, last_checked_at = excluded.last_checked_at,
+		grade = excluded.grade, cause = excluded.cause`
+
+const upsertIssuesSQL = `
+	INSERT INTO issues (farm_id, id, lineage_id, title, symptom, severity, opened_at, started_at,
+		resolved_at, state_changed_at, treatment_count)
+	SELECT ?, id, lineage_id, title, symptom, severity, opened_at, started_at,
+		resolved_at, state_changed_at, treatment_count
+	FROM json_populate_recordset(NULL::issues, ?)
+	ON CONFLICT (farm_id, id) DO UPDATE SET
+		resolved_at = excluded.resolved_at, state_changed_at = excluded.state_changed_at,
+		treatment_count = excluded.treatment_count`
+
+// Rows take their arrival_index in the order of the array.
+const insertEntriesSQL = `
+	INSERT INTO timeline_entries (farm_id, by_user_id, id, type, at, box_id, crab_id, lineage_id,
+		status_id, issue_id, transfer_box_id, value_decigrams, crab_state, text, detail)
+	SELECT ?, ?, id, type, at, box_id, crab_id, lineage_id,
+		status_id, issue_id, transfer_box_id, value_decigrams, crab_state, text, detail
+	FROM json_populate_recordset(NULL::timeline_entries, ?)`
