@@ -1,1 +1,1 @@
-export const farms = {};
+export const farms = { pickerTitle: 'Your farms' };

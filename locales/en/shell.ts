@@ -1,1 +1,26 @@
-export const shell = {};
+export const shell = {
+  tabs: {
+    Boxes: 'Boxes',
+    Today: 'Today',
+    Water: 'Water',
+    Reports: 'Reports',
+    Settings: 'Settings',
+  },
+  noBoxes: 'No boxes yet',
+  stockedCount: '{{stockedCount}} of {{boxCount}} stocked',
+  formerMember: 'Former member',
+  grams: '{{value}} g',
+  needsConnection: 'You are offline. Changing this needs a connection.',
+  readOnly: 'Only the farm’s owner can change this.',
+  offlineTitle: 'This needs a connection',
+  staleCopy: 'Could not refresh. Showing the copy loaded {{time}}.',
+  discardTitle: 'Discard what you typed?',
+  discardMessage: 'It has not been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  recoveryTitle: 'Something went wrong',
+  recoveryMessage: 'Your entries are safe on this phone, and will still be sent.',
+  startFailureTitle: 'Brackish could not start',
+  startFailureMessage:
+    'Its storage on this phone could not be opened. Free some space and try again.',
+};

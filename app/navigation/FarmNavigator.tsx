@@ -1,0 +1,14 @@
+import { memo } from 'react';
+
+import { renderAccountScreens } from './renderAccountScreens';
+import { Stack, STACK_OPTIONS } from './Stack';
+import { TabNavigator } from './TabNavigator';
+
+export const FarmNavigator = memo(function FarmNavigator() {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {renderAccountScreens()}
+    </Stack.Navigator>
+  );
+});

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps, ReactNode } from 'react';
+
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { ScreenTitleBar } from '@/components/ScreenTitleBar';
+
+import { SyncBanner } from './SyncBanner';
+
+type Props = Omit<ComponentProps<typeof ScreenFrame>, 'header'> & {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+};
+
+/** The frame of a pushed screen for a signed-in user. */
+export function StackScreenFrame({ title, subtitle, actions, ...frameProps }: Props) {
+  const navigation = useNavigation();
+  const onBack = navigation.canGoBack() ? navigation.goBack : undefined;
+
+  return (
+    <ScreenFrame
+      header={
+        <ScreenTitleBar title={title} subtitle={subtitle} actions={actions} onBack={onBack} />
+      }
+      banner={<SyncBanner />}
+      {...frameProps}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import type { FarmCache } from '@/services/sync/createFarmCache';
+import type { SyncQueue } from '@/services/sync/createSyncQueue';
+import type { Database } from '@/storage/createDatabase';
+import { deleteOtherFarms } from '@/storage/deleteUserData';
+import type { Farm } from '@/types/api';
+
+import type { Account } from './createAccount';
+
+type FarmAccessOptions = {
+  database: Database;
+  userId: string;
+  account: Account;
+  cache: FarmCache;
+  queue: SyncQueue;
+};
+
+/** Keeps the phone's farms in step with the user's memberships. */
+export function createFarmAccess({ database, userId, account, cache, queue }: FarmAccessOptions) {
+  const listFarms = () => account.store.getState().farms ?? [];
+
+  /** Removes the data of every farm that is not in `farms`; their pending items are rejected. */
+  async function replaceFarms(farms: Farm[]) {
+    const farmIds = farms.map((farm) => farm.id);
+    const { openFarmId } = account.store.getState();
+    const isOpenFarmKept = openFarmId !== undefined && farmIds.includes(openFarmId);
+
+    const accountUpdate = account.update({
+      farms,
+      openFarmId: isOpenFarmKept ? openFarmId : undefined,
+    });
+    if (!isOpenFarmKept) cache.close();
+    await accountUpdate;
+    await queue.reject((item) =>
+      farmIds.includes(item.farmId) ? undefined : { code: 'not_member' },
+    );
+    await database.write((connection) => deleteOtherFarms(connection, userId, farmIds));
+  }
+
+  return {
+    /** Rejects when the farm is not cached and cannot be downloaded. */
+    async openFarm(farmId: string) {
+      await cache.open(farmId);
+      const farm = cache.store.getState().state?.farm;
+      const isListed = listFarms().some(({ id }) => id === farmId);
+      const farms = farm && !isListed ? [...listFarms(), farm] : listFarms();
+      await account.update({ farms, openFarmId: farmId });
+    },
+
+    forgetFarm: (farmId: string) => replaceFarms(listFarms().filter(({ id }) => id !== farmId)),
+
+    async refreshAccount() {
+      const farmsAtRequest = account.store.getState().farms;
+      const { user, farms } = await account.download();
+      await account.update({ user });
+      // The reply may predate a farm that was created or joined during the request.
+      if (account.store.getState().farms === farmsAtRequest) await replaceFarms(farms);
+    },
+  };
+}
