@@ -7,23 +7,20 @@ import { SetupError } from './SetupError';
 
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 
-/** Like psql, defaults to the login name and to the Unix socket, where no password is needed. */
-function getAdminUrl(): URL {
-  const configuredUrl = process.env.DATABASE_URL;
-  if (configuredUrl) {
-    if (!/^postgres(ql)?:/.test(configuredUrl) || !URL.canParse(configuredUrl)) {
-      throw new SetupError(
-        'DATABASE_URL must have the form postgres://user:password@host/database',
-      );
-    }
-    return new URL(configuredUrl);
-  }
-  const url = new URL('postgres://localhost:5432/postgres');
-  url.username = process.env.PGUSER ?? userInfo().username;
+/** Like psql, prefers the Unix socket, where a local role needs no password. */
+function getLocalUrl(): string {
+  const url = 'postgres://localhost:5432/postgres';
   const socketDirectory = SOCKET_DIRECTORIES.find((path) => existsSync(`${path}/.s.PGSQL.5432`));
-  if (socketDirectory) {
-    url.searchParams.set('host', socketDirectory);
+  return socketDirectory ? `${url}?host=${socketDirectory}` : url;
+}
+
+function getAdminUrl(): URL {
+  const urlText: string = process.env.DATABASE_URL || getLocalUrl();
+  if (!/^postgres(ql)?:/.test(urlText) || !URL.canParse(urlText)) {
+    throw new SetupError('DATABASE_URL must have the form postgres://user:password@host/database');
   }
+  const url = new URL(urlText);
+  url.username ||= process.env.PGUSER ?? userInfo().username;
   return url;
 }
 

@@ -1,19 +1,23 @@
 import type { BrowserContext, Page } from '@playwright/test';
 import { toBuffer } from 'qrcode';
 
-import { signIn } from '@/dev/backend/accounts';
-import { INITIAL_TOKENS_KEY } from '@/dev/browser/storageKeys';
-import type { SignInRequest } from '@/types/api';
+import type { Account } from '@/dev/backend/accounts';
+import { getData } from '@/dev/backend/apiClient';
 
 import { startGateway, type Gateway } from './gateway';
-import { installCameraFeed, installLinkState, setCameraImage, setLinkState } from './pageScripts';
+import {
+  installCameraFeed,
+  installLinkState,
+  setCameraImage,
+  setLinkState,
+  signIn,
+} from './pageScripts';
 
 /** One phone: a browser context with its own storage, network link and camera. */
 export class Device {
   private constructor(
     readonly page: Page,
     private readonly gateway: Gateway,
-    private readonly apiUrl: string,
     readonly pageErrors: Error[],
   ) {}
 
@@ -23,21 +27,18 @@ export class Device {
     const page = await context.newPage();
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
-    return new Device(page, await startGateway(apiUrl), apiUrl, pageErrors);
+    return new Device(page, await startGateway(apiUrl), pageErrors);
   }
 
-  /** Opens the app, signed in with a new session when `credentials` is given. */
-  async open(credentials?: SignInRequest) {
-    if (credentials) {
-      const tokensJson = JSON.stringify(await signIn(this.apiUrl, credentials));
-      // Storage is accessible only from a document of the app's origin.
-      await this.page.goto(`${this.gateway.url}/metadata.json`);
-      await this.page.evaluate(([key, json]) => localStorage.setItem(key, json), [
-        INITIAL_TOKENS_KEY,
-        tokensJson,
-      ] as const);
-    }
+  /** Opens the app. Given `account`, signs in and opens `farmId`, by default its first farm. */
+  async open(account?: Account, farmId?: string) {
     await this.page.goto(this.gateway.url);
+    if (account) {
+      const { email, password } = account;
+      const farms = await getData(account.api.GET('/farms'));
+      await this.page.waitForFunction(() => window.brackishServices !== undefined);
+      await this.page.evaluate(signIn, { email, password, farmId: farmId ?? farms[0]?.id });
+    }
   }
 
   /** Starts the app again with its storage and link state unchanged. */

@@ -1,5 +1,7 @@
 // These functions run in the page, so they cannot refer to anything outside their own body.
 
+import type { SignInRequest } from '@/types/api';
+
 declare global {
   interface Window {
     cameraImage?: HTMLImageElement;
@@ -24,6 +26,7 @@ export function installCameraFeed() {
   if (!window.isSecureContext) {
     return;
   }
+  window.hasCameraFeed = true;
   const openCamera = mediaDevices.getUserMedia.bind(mediaDevices);
   mediaDevices.getUserMedia = async (constraints) => {
     (await openCamera(constraints)).getTracks().forEach((track) => track.stop());
@@ -56,4 +59,12 @@ export async function setCameraImage(dataUri: string | null) {
   const image = Object.assign(new Image(), { src: dataUri });
   await image.decode();
   window.cameraImage = image;
+}
+
+export async function signIn({ farmId, ...credentials }: SignInRequest & { farmId?: string }) {
+  const { authentication } = window.brackishServices!;
+  await authentication.signIn(credentials);
+  if (farmId) {
+    await authentication.store.getState().session!.openFarm(farmId);
+  }
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { createServices, type Services } from '@/services/createServices';
 import type { DeviceServices } from '@/services/device/DeviceServices';
 import { lifecycle } from '@/services/device/lifecycle';
 import { localization } from '@/services/device/localization';
@@ -14,7 +15,14 @@ import { printer } from './browser/printer';
 import { sharing } from './browser/sharing';
 import { tokenStore } from './browser/tokenStore';
 
-export function createEnvironment() {
+declare global {
+  interface Window {
+    /** Set once the app has started, for the browser console and the end-to-end tests. */
+    brackishServices?: Services;
+  }
+}
+
+export function createPlatformServices(): Services {
   const device: DeviceServices = {
     openDatabase,
     createUuid: randomUUID,
@@ -35,5 +43,12 @@ export function createEnvironment() {
     // The end-to-end tests serve the page and the API from one port.
     developmentPort: process.env.EXPO_PUBLIC_API_PORT ?? location.port,
   });
-  return { device, apiUrl };
+  const services = createServices({ device, apiUrl });
+  return {
+    ...services,
+    async start() {
+      await services.start();
+      window.brackishServices = services;
+    },
+  };
 }
