@@ -6,6 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"brackish/server/internal/api/gen"
+	"brackish/server/internal/domain"
 	"brackish/server/internal/testutil"
 )
 
@@ -23,4 +24,47 @@ func TestListFarmsGivesTheCallersRole(t *testing.T) {
 		Role: gen.RoleWorker, AlertEmailsEnabled: true, CreatedAt: testutil.StartTime,
 	}}
 	assert.Equal(t, expected, actual)
+}
+
+func TestFarmTimezoneMustBeAnIANAName(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	farm := server.CreateFarm()
+
+	for _, timezone := range []string{"Local", "localtime", "Asia/Nowhere", "Asia", "+07:00", "posix/UTC"} {
+		farm.Owner.Post("/farms", testutil.Object{"name": "South Shed", "timezone": timezone}).RequireFieldError("timezone", domain.FieldInvalid)
+		farm.Owner.Patch(farm.BuildPath(""), testutil.Object{"timezone": timezone}).RequireFieldError("timezone", domain.FieldInvalid)
+	}
+}
+
+func TestUpdateFarmKeepsAbsentFields(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	farm := server.CreateFarm()
+	farm.Owner.Patch(farm.BuildPath(""), testutil.Object{"alertEmailsEnabled": false}).RequireSuccess()
+
+	actual := testutil.Decode[gen.Farm](farm.Owner.Patch(farm.BuildPath(""), testutil.Object{"timezone": "Asia/Ho_Chi_Minh"}))
+
+	expected := gen.Farm{
+		ID: farm.ID, Name: "North Shed", Timezone: "Asia/Ho_Chi_Minh", OwnerID: farm.Owner.UserID,
+		Role: gen.RoleOwner, AlertEmailsEnabled: false, CreatedAt: testutil.StartTime,
+	}
+	assert.Equal(t, expected, actual)
+}
+
+func TestDeleteFarmRejectsAnotherName(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	farm := server.CreateFarm()
+
+	farm.Owner.Post(farm.BuildPath("/deletion"), testutil.Object{"name": "North"}).RequireFieldError("name", domain.FieldNameMismatch)
+}
+
+func TestDeleteFarmAcceptsNameWithDecomposedAccents(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	farm := server.CreateFarm()
+	farm.Owner.Patch(farm.BuildPath(""), testutil.Object{"name": "B\u1ec3 1"}).RequireSuccess()
+
+	farm.Owner.Post(farm.BuildPath("/deletion"), testutil.Object{"name": "Be\u0302\u0309 1 "}).RequireSuccess()
 }

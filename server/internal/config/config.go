@@ -2,9 +2,11 @@
 package config
 
 import (
+	"errors"
 	"fmt"
 	"net/mail"
 	"slices"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -34,8 +36,17 @@ type SMTP struct {
 // Parse builds a Config from "NAME=value" pairs. Its error names the missing or invalid variable.
 func Parse(environment []string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: env.ToMap(environment)})
+	// The library reports a parse error under the struct field's name. Port is the only number.
+	if parseErr, ok := errors.AsType[env.ParseError](err); ok {
+		return Config{}, fmt.Errorf("SMTP_PORT is not a number: %w", parseErr.Err)
+	}
 	if err != nil {
 		return Config{}, err
+	}
+	for _, list := range [][]string{config.TrustedProxies, config.CORSOrigins} {
+		for index, entry := range list {
+			list[index] = strings.TrimSpace(entry)
+		}
 	}
 	if len(config.JWTSecret) < minSecretByteCount {
 		return Config{}, fmt.Errorf("JWT_SECRET has %d bytes, expected at least %d", len(config.JWTSecret), minSecretByteCount)

@@ -1,0 +1,74 @@
+package api_test
+
+import (
+	"net/http"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"brackish/server/internal/domain"
+	"brackish/server/internal/testutil"
+)
+
+func TestUnknownPathGivesErrorBody(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+
+	server.Anonymous.Get("/unknown").RequireError(http.StatusNotFound, domain.CodeNotFound)
+}
+
+func TestBodyThatIsNoObjectIsInvalidRequest(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+
+	for _, body := range []string{"", "{", "[]", `{"email": "a@example.com"} {}`, `{"email":` + strings.Repeat("[", 100_000)} {
+		server.Anonymous.Post("/auth/resend-code", body).RequireError(http.StatusBadRequest, domain.CodeInvalidRequest)
+	}
+}
+
+func TestBodyPastTheLimitIsRefused(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+
+	reply := server.Anonymous.Post("/auth/resend-code", testutil.Object{"email": strings.Repeat("a", 4<<20)})
+
+	reply.RequireError(http.StatusRequestEntityTooLarge, domain.CodeBodyTooLarge)
+}
+
+func TestTextThatIsNotUTF8IsRejected(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+
+	server.CreateAccount().Patch("/me", "{\"displayName\": \"a\xffb\"}").RequireFieldError("displayName", domain.FieldInvalid)
+}
+
+func TestCORSAllowsOnlyConfiguredOrigins(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+
+	for origin, expected := range map[string]string{testutil.AllowedOrigin: testutil.AllowedOrigin, "https://other.example.com": ""} {
+		request := server.Anonymous.NewRequest(http.MethodOptions, "/farms", nil)
+		request.Header.Set("Origin", origin)
+
+		assert.Equal(t, expected, server.Anonymous.SendRequest(request).Header.Get("Access-Control-Allow-Origin"))
+	}
+}
+
+func TestDatabaseOutageAnswersUnavailableUntilItEnds(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	account := server.CreateAccount()
+	var name string
+	require.NoError(t, server.DB.QueryRowContext(t.Context(), "SELECT current_database()").Scan(&name))
+
+	require.NoError(t, testutil.ExecuteAsAdmin("ALTER DATABASE "+name+" ALLOW_CONNECTIONS false"))
+	require.NoError(t, testutil.ExecuteAsAdmin("SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = '"+name+"'"))
+	account.Get("/me").RequireError(http.StatusServiceUnavailable, domain.CodeUnavailable)
+	server.Anonymous.Get("/healthz").RequireError(http.StatusServiceUnavailable, domain.CodeUnavailable)
+
+	require.NoError(t, testutil.ExecuteAsAdmin("ALTER DATABASE "+name+" ALLOW_CONNECTIONS true"))
+	account.Get("/me").RequireSuccess()
+	server.Anonymous.Get("/healthz").RequireSuccess()
+}
