@@ -1,5 +1,7 @@
 import { memo } from 'react';
 
+import { ScannerScreen } from '@/app/screens/scanner/ScannerScreen';
+
 import { renderAccountScreens } from './renderAccountScreens';
 import { Stack, STACK_OPTIONS } from './Stack';
 import { TabNavigator } from './TabNavigator';
@@ -8,6 +10,7 @@ export const FarmNavigator = memo(function FarmNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Scanner" component={ScannerScreen} />
       {renderAccountScreens()}
     </Stack.Navigator>
   );

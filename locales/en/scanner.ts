@@ -1,1 +1,20 @@
-export const scanner = {};
+export const scanner = {
+  title: 'Scan a box',
+  torchOn: 'Turn the torch on',
+  torchOff: 'Turn the torch off',
+  zoom: 'Zoom',
+  typeCode: 'Type a box code',
+  deniedTitle: 'Camera access is off',
+  deniedText: 'Brackish needs the camera to scan box labels. You can also find a box by its code.',
+  allowCamera: 'Allow the camera',
+  openSettings: 'Open settings',
+  cameraFailedTitle: 'The camera did not start',
+  cameraFailedText: 'Another app may be using it. You can also find a box by its code.',
+  failures: {
+    notBoxCode: 'Not a box code',
+    noAccess: 'No access',
+    otherFarm: 'This box is in another of your farms',
+    deletedBox: 'This box no longer exists',
+    notSynced: 'This box is not on your phone yet. Connect and scan it again.',
+  },
+};

@@ -1,0 +1,106 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeError } from '@/app/forms/describeError';
+import { ActionButton } from '@/components/ActionButton';
+import { EmptyState } from '@/components/EmptyState';
+import { ScrollBody } from '@/components/ScrollBody';
+import { useServices } from '@/context/ServicesProvider';
+import { useBoxResolver } from '@/context/useBoxResolver';
+import { usePermission } from '@/context/usePermission';
+import type { Box } from '@/types/api';
+
+import { CameraPanel } from './CameraPanel';
+import { ScanNotice, type Notice } from './ScanNotice';
+import { useRepeatFilter } from './useRepeatFilter';
+
+export const NOTICE_DURATION_MS = 4000;
+
+type Props = {
+  canSwitchFarm?: boolean;
+  /** Called once for each scanned box. A returned notice is shown over the camera. */
+  onScanBox(box: Box, hasSwitchedFarm: boolean): Promise<Notice | void> | Notice | void;
+  onTypeCode(): void;
+};
+
+/** Scans box labels, and handles the permission and every label that names no box. */
+export function BoxScanner({ canSwitchFarm = false, onScanBox, onTypeCode }: Props) {
+  const { t } = useTranslation();
+  const { camera, haptics } = useServices().device;
+  const { state: permissionState, request: requestPermission } = usePermission(camera.permission);
+  const resolveBox = useBoxResolver({ canSwitchFarm });
+  const isNewScan = useRepeatFilter();
+  const isResolving = useRef(false);
+  const [notice, setNotice] = useState<Notice>();
+  const [hasCameraFailed, setHasCameraFailed] = useState(false);
+
+  useEffect(() => {
+    if (permissionState === 'undetermined') void requestPermission();
+  }, [permissionState, requestPermission]);
+
+  useEffect(() => {
+    if (!notice) return;
+    const timer = setTimeout(() => setNotice(undefined), NOTICE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [notice]);
+
+  async function processScan(payload: string): Promise<Notice | void> {
+    try {
+      const result = await resolveBox(payload);
+      if ('box' in result) return await onScanBox(result.box, result.hasSwitchedFarm);
+      return { message: t(`scanner.failures.${result.failure}`), tone: 'danger' };
+    } catch (error) {
+      return { message: describeError(error), tone: 'danger' };
+    }
+  }
+
+  async function handleScan(payload: string) {
+    if (isResolving.current || !isNewScan(payload)) return;
+    isResolving.current = true;
+    const result = (await processScan(payload)) ?? undefined;
+    isResolving.current = false;
+    setNotice(result);
+    if (result && result.tone !== 'success') haptics.signalError();
+    else haptics.signalSuccess();
+  }
+
+  if (permissionState === undefined) return null;
+  if (permissionState === 'granted' && !hasCameraFailed) {
+    return (
+      <CameraPanel
+        onScan={handleScan}
+        onError={() => setHasCameraFailed(true)}
+        onTypeCode={onTypeCode}
+      >
+        {notice && <ScanNotice {...notice} />}
+      </CameraPanel>
+    );
+  }
+
+  const problem = hasCameraFailed
+    ? {
+        title: t('scanner.cameraFailedTitle'),
+        text: t('scanner.cameraFailedText'),
+        action: { label: t('common.tryAgain'), onPress: () => setHasCameraFailed(false) },
+      }
+    : {
+        title: t('scanner.deniedTitle'),
+        text: t('scanner.deniedText'),
+        action: {
+          label: t(permissionState === 'blocked' ? 'scanner.openSettings' : 'scanner.allowCamera'),
+          onPress: requestPermission,
+        },
+      };
+  return (
+    <ScrollBody>
+      <EmptyState icon="camera-off-outline" {...problem}>
+        <ActionButton
+          variant="secondary"
+          icon="keyboard"
+          label={t('scanner.typeCode')}
+          onPress={onTypeCode}
+        />
+      </EmptyState>
+    </ScrollBody>
+  );
+}

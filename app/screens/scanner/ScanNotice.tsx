@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppIcon } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
+import { PressTarget } from '@/components/PressTarget';
+import { cameraColors, radius, spacing } from '@/components/theme';
+import { toneIcons } from '@/components/toneIcons';
+import { useAnnouncement } from '@/components/useAnnouncement';
+
+export type Notice = {
+  message: string;
+  tone: 'success' | 'warning' | 'danger';
+  action?: { label: string; onPress(): void };
+};
+
+export function ScanNotice({ message, tone, action }: Notice) {
+  useAnnouncement(message);
+
+  return (
+    <View role="alert" style={[styles.notice, { backgroundColor: cameraColors[tone] }]}>
+      <AppIcon name={toneIcons[tone]} style={styles.foreground} />
+      <AppText weight="semibold" style={[styles.foreground, styles.message]}>
+        {message}
+      </AppText>
+      {action && (
+        <PressTarget onPress={action.onPress} style={styles.action}>
+          <AppText weight="bold" style={styles.foreground}>
+            {action.label}
+          </AppText>
+        </PressTarget>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.button,
+  },
+  foreground: { color: cameraColors.foreground },
+  message: { flex: 1, paddingVertical: spacing.sm },
+  action: { justifyContent: 'center', alignItems: 'flex-end' },
+});
