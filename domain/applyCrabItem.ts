@@ -76,7 +76,9 @@ function updateCrab(
       if (item.payload.state === 'resolved') {
         return { ...crab, openIssues: openIssues.filter(({ id }) => id !== item.payload.issueId) };
       }
-      return item.reopened?.crabId === crab.id ? addOpenIssue(crab, item.reopened.issue) : crab;
+      return item.parentIssue?.crabId === crab.id
+        ? addOpenIssue(crab, item.parentIssue.issue)
+        : crab;
   }
 }
 

@@ -6,7 +6,10 @@ import { findById } from './farmState';
 type ItemContext = { state: FarmState; now: Date; isOffline: boolean; createUuid(): string };
 
 export function buildItem(draft: ItemDraft, context: ItemContext): Item {
-  const base = { id: context.createUuid(), at: draft.at ?? getDefaultTime(draft, context) };
+  const base = {
+    id: draft.id ?? context.createUuid(),
+    at: draft.at ?? getDefaultTime(draft, context),
+  };
   switch (draft.kind) {
     case 'transfer':
       return addFields(draft, { ...base, newCrabId: context.createUuid() });

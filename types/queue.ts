@@ -33,8 +33,8 @@ export type ItemKind = keyof PayloadByKind;
 type LocalFields = {
   /** The box that held the crab at the save. */
   boxId?: string;
-  /** The issue that a state change reopens; a snapshot holds no resolved issues. */
-  reopened?: { crabId: string; issue: OpenIssue };
+  /** The issue of a treatment or state change; a snapshot holds no resolved issues. */
+  parentIssue?: { crabId: string; issue: OpenIssue };
 };
 
 /** A worker's write. */
@@ -47,6 +47,8 @@ export type ItemDraft = LocalFields &
     [Kind in ItemKind]: {
       kind: Kind;
       payload: Omit<PayloadByKind[Kind], 'id' | 'at' | 'newCrabId' | 'createdOffline'>;
+      /** Set when another draft of the same save names this item. */
+      id?: string;
       at?: string;
     } & (Kind extends 'reading' | 'readingVoid' ? { boxId?: undefined } : { boxId: string });
   }[ItemKind];
