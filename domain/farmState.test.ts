@@ -1,0 +1,35 @@
+import {
+  buildBox,
+  buildCrab,
+  buildRowBoxes,
+  buildSnapshot,
+  buildState,
+} from '@/test/helpers/builders';
+
+import { listRowBoxes, mergeDelta } from './farmState';
+
+const state = buildState({ boxes: buildRowBoxes('A', 3).reverse() });
+const buildDelta = (fields) => buildSnapshot({ isFull: false, revision: 2, ...fields });
+const listCodes = (farmState, rowId) => listRowBoxes(farmState, rowId).map(({ code }) => code);
+
+it("lists a row's boxes by position", () => {
+  expect(listCodes(state, 'A')).toEqual(['A-001', 'A-002', 'A-003']);
+});
+
+it('keeps the layout index when only a crab changes', () => {
+  const actual = mergeDelta(state, buildDelta({ boxes: [buildBox('A-002', buildCrab())] }));
+
+  expect(actual.layout).toBe(state.layout);
+});
+
+it('lists a moved box in its new row only', () => {
+  const actual = mergeDelta(state, buildDelta({ boxes: [{ ...buildBox('A-002'), rowId: 'B' }] }));
+
+  expect([listCodes(actual, 'A'), listCodes(actual, 'B')]).toEqual([['A-001', 'A-003'], ['A-002']]);
+});
+
+it("forgets a deleted box's label", () => {
+  const actual = mergeDelta(state, buildDelta({ deletedBoxIds: ['A-002'] }));
+
+  expect(actual.layout.boxIdByQrToken.has(buildBox('A-002').qrToken)).toBe(false);
+});
