@@ -20,11 +20,13 @@ type UntypedRequest = { path?: object; query?: object; body?: unknown; timeoutMs
 export function createApiClient({ apiUrl, adapter }: ApiClientOptions, tokens?: AccessTokenSource) {
   const http = axios.create({ baseURL: apiUrl, adapter, paramsSerializer: { indexes: null } });
   if (tokens) addTokenInterceptors(http, tokens);
+  const activeControllers = new Set<AbortController>();
 
   async function send<Data>(method: Method, route: string, request: UntypedRequest) {
     // axios's own timeout does not always fire on Android.
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), request.timeoutMs ?? DEFAULT_TIMEOUT_MS);
+    activeControllers.add(controller);
     try {
       const config = { ...buildConfig(route, request), method, signal: controller.signal };
       const { status, data } = await http.request<Data>(config);
@@ -36,6 +38,7 @@ export function createApiClient({ apiUrl, adapter }: ApiClientOptions, tokens?: 
       throw toApiError(error);
     } finally {
       clearTimeout(timer);
+      activeControllers.delete(controller);
     }
   }
 
@@ -75,6 +78,7 @@ export function createApiClient({ apiUrl, adapter }: ApiClientOptions, tokens?: 
     delete: bindMethod('delete'),
     postItems,
     buildDownloadRequest,
+    abortRequests: () => activeControllers.forEach((controller) => controller.abort()),
   };
 }
 

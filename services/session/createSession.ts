@@ -104,6 +104,7 @@ export function createSession(
     liveUpdates.disconnect();
     syncLoop.stop();
     tokens.close();
+    api.abortRequests();
   }
 
   return {

@@ -80,7 +80,10 @@ export function createFakeTransport(authorize: (request: FakeRequest) => void) {
       accessToken: config.headers.Authorization?.toString().replace('Bearer ', ''),
     };
     requests.push(request);
-    await delaysByRoute.get(request.route);
+    await new Promise((resolve, reject) => {
+      config.signal?.addEventListener?.('abort', () => reject(new CanceledError()));
+      void Promise.resolve(delaysByRoute.get(request.route)).then(resolve);
+    });
 
     const fault = takeFault(request.route);
     if (fault === 'network') throw new AxiosError('Network Error', 'ERR_NETWORK', config);
