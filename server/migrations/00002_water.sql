@@ -16,18 +16,19 @@ CREATE TABLE water_parameters (
     name text NOT NULL,
     unit text NOT NULL,
     decimals smallint NOT NULL CHECK (decimals BETWEEN 0 AND 3),
-    valid_min_thousandths bigint NOT NULL,
-    valid_max_thousandths bigint NOT NULL,
-    target_low_thousandths bigint,
-    target_high_thousandths bigint,
-    warning_margin_thousandths bigint CHECK (warning_margin_thousandths >= 0),
+    -- The five limits are in thousandths, like the readings.
+    valid_min bigint NOT NULL,
+    valid_max bigint NOT NULL,
+    target_low bigint,
+    target_high bigint,
+    warning_margin bigint CHECK (warning_margin >= 0),
     parameter_type text,
     advice_low text NOT NULL,
     advice_high text NOT NULL,
     archived_at timestamptz,
     PRIMARY KEY (farm_id, id),
-    CHECK (valid_min_thousandths <= valid_max_thousandths),
-    CHECK (target_low_thousandths <= target_high_thousandths)
+    CHECK (valid_min <= valid_max),
+    CHECK (target_low <= target_high)
 );
 
 CREATE TABLE water_readings (

@@ -25,9 +25,9 @@ func (h *handler) GetSnapshot(ctx context.Context, request gen.GetSnapshotReques
 		Rows:           mapSlice(snapshot.Rows, toRowReply),
 		Statuses:       mapSlice(snapshot.Statuses, toCrabStatusReply),
 		Symptoms:       snapshot.Symptoms,
-		Parameters:     []gen.WaterParameter{},
-		Systems:        []gen.WaterSystem{},
-		LatestReadings: []gen.LatestReading{},
+		Parameters:     mapSlice(snapshot.Water.Parameters, toWaterParameterReply),
+		Systems:        mapSlice(snapshot.Water.Systems, toWaterSystemReply),
+		LatestReadings: mapSlice(snapshot.Water.LatestReadings, toLatestReadingReply),
 		Boxes:          boxes,
 		DeletedBoxIds:  deletedBoxIDs,
 	}, nil

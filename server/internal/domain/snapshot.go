@@ -20,6 +20,7 @@ type Snapshot struct {
 	Rows     []Row
 	Statuses []CrabStatus
 	Symptoms []string
+	Water    WaterState
 	// Boxes are all the boxes if IsFull, and otherwise the changed ones, deleted ones included.
 	Boxes []Box
 	// Crabs are the active crabs in Boxes, and OpenIssues are theirs, oldest first.

@@ -51,7 +51,10 @@ func loadFarmSettings(db *gorm.DB, farmID uuid.UUID, snapshot *domain.Snapshot) 
 	if snapshot.Statuses, err = listStatuses(db, farmID); err != nil {
 		return err
 	}
-	snapshot.Symptoms, err = listSymptoms(db, farmID)
+	if snapshot.Symptoms, err = listSymptoms(db, farmID); err != nil {
+		return err
+	}
+	snapshot.Water, err = loadWaterState(db, farmID)
 	return err
 }
 
