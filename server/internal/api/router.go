@@ -33,7 +33,6 @@ type Options struct {
 
 // handler implements every operation.
 type handler struct {
-	gen.StrictServerInterface
 	store     *store.Store
 	tokens    *auth.Tokens
 	passwords *auth.Passwords

@@ -11,9 +11,8 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 )
 
-// SQLSTATE codes and classes.
+// SQLSTATE classes.
 const (
-	uniqueViolation            = "23505"
 	connectionExceptionClass   = "08"
 	transactionRollbackClass   = "40"
 	insufficientResourcesClass = "53"
@@ -34,10 +33,4 @@ func IsUnavailable(err error) bool {
 	_, isNetworkError := errors.AsType[net.Error](err)
 	return isNetworkError || errors.Is(err, driver.ErrBadConn) || errors.Is(err, sql.ErrConnDone) ||
 		errors.Is(err, pgconn.ErrConnClosed) || errors.Is(err, io.ErrUnexpectedEOF)
-}
-
-// isUniqueViolation reports whether err violates the named unique constraint or index.
-func isUniqueViolation(err error, constraintName string) bool {
-	pgErr, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && pgErr.Code == uniqueViolation && pgErr.ConstraintName == constraintName
 }

@@ -77,7 +77,8 @@ func (s *Store) UpdateFarm(ctx context.Context, farmID uuid.UUID, changes FarmCh
 
 // DeleteFarm deletes the caller's farm and all its records, if typedName is the farm's name.
 func (s *Store) DeleteFarm(ctx context.Context, caller domain.Caller, typedName string) error {
-	_, err := s.writeFarm(ctx, caller.FarmID, func(tx *farmTx) error {
+	// Years of records can take longer to delete than the client waits.
+	_, err := s.writeFarm(context.WithoutCancel(ctx), caller.FarmID, func(tx *farmTx) error {
 		farm, err := getOwnedFarm(tx, caller.UserID)
 		if err != nil {
 			return err

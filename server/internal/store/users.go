@@ -91,7 +91,8 @@ func replacePassword(db *gorm.DB, userID uuid.UUID, passwordHash string, keptSes
 
 // DeleteUser deletes an account that owns no farm. Its records stay, with no author.
 func (s *Store) DeleteUser(ctx context.Context, userID uuid.UUID) error {
-	return s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
+	// Clearing the author of years of records can take longer than the client waits.
+	return s.db.WithContext(context.WithoutCancel(ctx)).Transaction(func(db *gorm.DB) error {
 		if err := s.incrementMemberRevisions(db, userID); err != nil {
 			return err
 		}

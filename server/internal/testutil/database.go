@@ -86,7 +86,7 @@ func generateDatabaseName() string {
 }
 
 func buildDatabaseURL(name string) (string, error) {
-	databaseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres://127.0.0.1:5432"))
+	databaseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres://"))
 	if err != nil {
 		return "", fmt.Errorf("parse DATABASE_URL: %w", err)
 	}

@@ -16,8 +16,8 @@ import (
 	"brackish/server/internal/domain"
 )
 
-// maxArrayLength is the largest maxItems in openapi.yaml. No element past it is decoded.
-const maxArrayLength = 1000
+// MaxArrayLength is the largest maxItems in openapi.yaml. No element past it is decoded.
+const MaxArrayLength = 1000
 
 // DecodeBody fills the struct that target points to, and returns a *domain.Error for a bad body.
 func DecodeBody(data []byte, target any) error {
@@ -74,7 +74,7 @@ func decodeValue(raw []byte, value reflect.Value, shouldNormalize bool) error {
 
 func decodeArray(raw []byte, slice reflect.Value) error {
 	// Unmarshal discards the elements that do not fit an array, which bounds the memory used.
-	var rawElements [maxArrayLength + 1]json.RawMessage
+	var rawElements [MaxArrayLength + 1]json.RawMessage
 	if err := json.Unmarshal(raw, &rawElements); err != nil {
 		return errors.New("value is not an array")
 	}

@@ -1,0 +1,43 @@
+package api_test
+
+import (
+	"math"
+	"net/http"
+	"slices"
+	"strings"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+	"pgregory.net/rapid"
+
+	"brackish/server/internal/testutil"
+)
+
+const requestCountPerOperation = 60
+
+var extremeValues = []any{
+	nil, true, false, 0, -1, 1, 3, 0.1, 0.0001, 1e9, -1e9, 1e308, math.MaxInt32 + 1, int64(math.MaxInt64), int64(math.MinInt64),
+	"", " ", "\x00", "'", `"`, `\`, "%", "_", "?", "@name", "=1+1", "<b>A&B", "Bể 1, Đông", "🦀", "a\r\nb", "{}", "[(", strings.Repeat("9", 29),
+	"1900-01-01", "9000-12-31", "9999-12-31", "1900-01-01T00:00:00+23:59", "9000-12-31T23:59:59.999999999-23:59",
+	uuid.Nil, uuid.Max, []any{}, []any{nil}, []any{[]any{}}, []any{uuid.Nil, uuid.Nil}, []any{"a", "A"}, testutil.Object{},
+}
+
+// The client checks every reply against openapi.yaml.
+func TestNoInputCausesServerError(t *testing.T) {
+	forEachOperation(t, func(t *testing.T, o operation, _ *testutil.Server, records *farmRecords) {
+		inputs := o.listInputs()
+		inputs = slices.DeleteFunc(inputs, func(input operationInput) bool { return input.location == "path" })
+		for seed := range min(len(inputs), 1) * requestCountPerOperation {
+			changes := rapid.MapOfN(rapid.SampledFrom(inputs), rapid.SampledFrom(extremeValues), 1, 2).Example(seed)
+			fields := o.buildValidFields(records)
+			for input, value := range changes {
+				fields[input.name] = value
+			}
+
+			reply := o.send(records.Owner.Client, fields)
+
+			require.Less(t, reply.Status, http.StatusInternalServerError, "seed %d, fields %#v", seed, fields)
+		}
+	})
+}
