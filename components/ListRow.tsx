@@ -9,7 +9,7 @@ import { radius, spacing, type ColorToken } from './theme';
 
 export type ListRowProps = Pick<
   PressableProps,
-  'role' | 'aria-label' | 'aria-checked' | 'testID'
+  'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'testID'
 > & {
   title: string;
   subtitle?: string;

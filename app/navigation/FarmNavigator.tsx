@@ -1,5 +1,6 @@
 import { memo } from 'react';
 
+import { BoxDetailScreen } from '@/app/screens/box/BoxDetailScreen';
 import { ScannerScreen } from '@/app/screens/scanner/ScannerScreen';
 
 import { renderAccountScreens } from './renderAccountScreens';
@@ -11,6 +12,7 @@ export const FarmNavigator = memo(function FarmNavigator() {
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Scanner" component={ScannerScreen} />
+      <Stack.Screen name="BoxDetail" component={BoxDetailScreen} />
       {renderAccountScreens()}
     </Stack.Navigator>
   );

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useFarm } from '@/context/FarmProvider';
+import { findById } from '@/domain/farmState';
+import type { EntryLine } from '@/domain/foldTimeline';
+
+import { describeEntry } from './describeEntry';
+import { EntryRow } from './EntryRow';
+import { formatStatusName } from './formatStatusName';
+
+type Props = { line: EntryLine; linksToCrab: boolean };
+
+export function TimelineEntryRow({ line: { entry, isInRun }, linksToCrab }: Props) {
+  const navigation = useNavigation();
+  const { statuses } = useFarm();
+  const { type, issueId, crabId } = entry;
+
+  function getPressHandler() {
+    if (issueId) return () => navigation.navigate('IssueDetail', { issueId });
+    if (linksToCrab && crabId && (type === 'stock' || type === 'remove')) {
+      return () => navigation.navigate('CrabRecord', { crabId });
+    }
+    return undefined;
+  }
+
+  return (
+    <EntryRow
+      entry={entry}
+      description={describeEntry(entry, (id) => formatStatusName(findById(statuses, id)))}
+      isIndented={isInRun}
+      onPress={getPressHandler()}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
+import { EmptyState } from '@/components/EmptyState';
+import { ScrollBody } from '@/components/ScrollBody';
+
+type Props = { screenTitle: string; title: string; text: string };
+
+/** Replaces a screen whose box or crab is gone. */
+export function UnavailableScreen({ screenTitle, title, text }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <StackScreenFrame title={screenTitle}>
+      <ScrollBody>
+        <EmptyState
+          icon="cube-off-outline"
+          tone="neutral"
+          title={title}
+          text={text}
+          action={{ label: t('box.goBack'), onPress: navigation.goBack }}
+        />
+      </ScrollBody>
+    </StackScreenFrame>
+  );
+}

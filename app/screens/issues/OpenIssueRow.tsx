@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ListRow';
+import { useFormatter } from '@/context/useFormatter';
+import type { OpenIssue } from '@/types/api';
+
+import { SeverityBadge } from './SeverityBadge';
+
+type Props = { issue: OpenIssue; boxCode?: string };
+
+export function OpenIssueRow({ issue, boxCode }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormatter();
+  const { title, treatmentCount } = issue;
+  const since = t('issues.since', { date: formatDate(issue.startedAt) });
+  const treatments =
+    treatmentCount > 0
+      ? t('issues.treatmentCount', { count: treatmentCount })
+      : t('issues.noTreatment');
+
+  return (
+    <ListRow
+      variant="card"
+      title={boxCode ? t('issues.boxAndTitle', { code: boxCode, title }) : title}
+      subtitle={`${since} · ${treatments}`}
+      trailing={<SeverityBadge severity={issue.severity} />}
+      onPress={() => navigation.navigate('IssueDetail', { issueId: issue.id })}
+    />
+  );
+}
