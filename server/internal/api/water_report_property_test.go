@@ -1,6 +1,7 @@
 package api_test
 
 import (
+	"flag"
 	"fmt"
 	"math/big"
 	"strconv"
@@ -15,6 +16,13 @@ import (
 	"brackish/server/internal/domain"
 	"brackish/server/internal/testutil"
 )
+
+// The fixed seed makes runs repeatable. Pass -rapid.seed=0 to draw a random one.
+func init() {
+	if err := flag.Set("rapid.seed", "1"); err != nil {
+		panic(err)
+	}
+}
 
 // Days with a clock change, an unusual offset or the end of a month or year.
 var reportDays = []struct{ timezone, date string }{

@@ -27,9 +27,10 @@ func (h *handler) ExportWaterReport(ctx context.Context, request gen.ExportWater
 	}
 	buckets, err := h.store.ListWaterBuckets(ctx, scope, period)
 	rows := [][]any{{"bucket", "min", "max", "mean", "count", "out_of_range_count"}}
-	for _, bucket := range mapSlice(buckets, toReportBucketReply) {
-		rows = append(rows, []any{bucket.Label, bucket.Min, bucket.Max, bucket.Mean, bucket.ReadingCount, bucket.OutOfRangeCount})
+	for _, bucket := range buckets {
+		rows = append(rows, newStatisticsRow(bucket.Label, bucket.ReadingStatistics))
 	}
+	rows = append(rows, newStatisticsRow("summary", domain.SummarizeBuckets(buckets)))
 	return newCSVDownload(buildReportFileName("report", scope, period), scope.Location, writeAllRows(rows)), err
 }
 
@@ -51,6 +52,11 @@ func (h *handler) resolveReportQuery(ctx context.Context, query gen.GetWaterRepo
 
 func buildReportFileName(kind string, scope domain.ReadingScope, period domain.Period) string {
 	return buildFileName(scope.Parameter.Name, getOrZero(scope.SystemName), kind, period.Label())
+}
+
+func newStatisticsRow(label string, statistics domain.ReadingStatistics) []any {
+	summary := toReportSummaryReply(statistics)
+	return []any{label, summary.Min, summary.Max, summary.Mean, summary.ReadingCount, summary.OutOfRangeCount}
 }
 
 func toReportSummaryReply(statistics domain.ReadingStatistics) gen.ReportSummary {

@@ -83,7 +83,7 @@ func TestReportRejectsAnotherFarmsSystem(t *testing.T) {
 	assert.Equal(t, "system", reply.RequireStatus(http.StatusNotFound).DecodeError().Fields[0].Field)
 }
 
-func TestReportExportHoldsOneRowForEachBucket(t *testing.T) {
+func TestReportExportHoldsEachBucketAndTheSummary(t *testing.T) {
 	t.Parallel()
 	f := newWaterFixture(t)
 	f.recordPH(8, 8.25, 9)
@@ -91,12 +91,13 @@ func TestReportExportHoldsOneRowForEachBucket(t *testing.T) {
 	reply := f.requestReport("/reports/export", "year", "2026-06-15")
 
 	rows := parseCSV(t, reply.Body)
-	require.Len(t, rows, 13)
+	require.Len(t, rows, 14)
 	assert.Equal(t, [][]string{
 		{"bucket", "min", "max", "mean", "count", "out_of_range_count"},
 		{"2026-05", "", "", "", "0", "0"},
 		{"2026-06", "8", "9", "8.4167", "3", "1"},
-	}, [][]string{rows[0], rows[5], rows[6]})
+		{"summary", "8", "9", "8.4167", "3", "1"},
+	}, [][]string{rows[0], rows[5], rows[6], rows[13]})
 	assert.Equal(t, "attachment; filename=ph-report-2026.csv", reply.Header.Get("Content-Disposition"))
 }
 
