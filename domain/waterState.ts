@@ -94,7 +94,7 @@ function sortWorstFirst(readings: ReadingState[]): ReadingState[] {
   return [...readings].sort((left, right) => BAND_SEVERITY[right.band] - BAND_SEVERITY[left.band]);
 }
 
-function sortNewestFirst(readings: ReadingState[]): ReadingState[] {
+export function sortNewestFirst(readings: ReadingState[]): ReadingState[] {
   return [...readings].sort(
     (left, right) => Date.parse(right.reading.at) - Date.parse(left.reading.at),
   );

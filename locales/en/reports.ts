@@ -1,1 +1,30 @@
-export const reports = {};
+export const reports = {
+  kinds: { water: 'Water', production: 'Production' },
+  parameter: 'Parameter',
+  archivedName: '{{name}} (archived)',
+  period: 'Period',
+  periods: { day: 'Day', month: 'Month', year: 'Year' },
+  bucketTitles: { day: 'Hour', month: 'Day', year: 'Month' },
+  min: 'Min',
+  max: 'Max',
+  mean: 'Mean',
+  count: 'Count',
+  out: 'Out',
+  outOfRange: 'Out of range',
+  chartLabel: 'Chart of {{name}}. The table below lists the same figures.',
+  legend: { mean: 'Mean', meanInUnit: 'Mean, {{unit}}', range: 'Min to max' },
+  emptyTitle: 'No readings in this period',
+  emptyText: 'Choose another date or water system, or add a reading.',
+  pending_one: '{{count}} entry on this phone has not been sent, so it is not in these figures.',
+  pending_other:
+    '{{count}} entries on this phone have not been sent, so they are not in these figures.',
+  export: {
+    button: 'Export CSV',
+    table: 'This table',
+    tableDescription: 'Min, max, mean and counts, line by line',
+    tableFileName: '{{parameter}} {{system}} report {{period}}',
+    readings: 'Every reading',
+    readingsDescription: 'Each value of the period, with its time and who took it',
+    readingsFileName: '{{parameter}} {{system}} readings {{period}}',
+  },
+};
