@@ -32,6 +32,18 @@ export function listDependentItems(queue: QueueItem[], root: Item): QueueItem[] 
   return dependents;
 }
 
+/** Maps each item that depends on another of `items` to the first item of that chain. */
+export function mapParentItems(items: QueueItem[]): Map<QueueItem, QueueItem> {
+  const rootByCreatedId = new Map<string | undefined, QueueItem>();
+  const parentByItem = new Map<QueueItem, QueueItem>();
+  for (const item of items) {
+    const root = rootByCreatedId.get(getReferencedId(item));
+    if (root) parentByItem.set(item, root);
+    rootByCreatedId.set(getCreatedId(item), root ?? item);
+  }
+  return parentByItem;
+}
+
 /** Returns the box that holds the item's crab once the item is applied. */
 export function getResultingBoxId(item: Item): string | undefined {
   return item.kind === 'transfer' ? item.payload.toBoxId : item.boxId;

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { QueueItem } from './queue';
+
 export type TabParams = {
   Boxes: undefined;
   Today: undefined;
@@ -26,6 +28,8 @@ export type StackParams = {
   SyncQueue: undefined;
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  ItemCorrection: { item: QueueItem };
 
   // Layout
   BoxSearch: { opensStatusSheet?: boolean } | undefined;

@@ -65,7 +65,8 @@ export type ItemLabels = {
   unit?: string;
 };
 
-export type Rejection = { code: FieldErrorCode | ErrorCode; field?: string };
+export type Rejection =
+  { code: FieldErrorCode; field: string } | { code: ErrorCode; field?: undefined };
 
 /** Pending until it has either an `acknowledgedRevision` or a `rejection`. */
 export type QueueItem = Item & {

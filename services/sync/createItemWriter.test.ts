@@ -144,7 +144,7 @@ it('moves dependent entries with a stocking that is corrected to another box', a
   setOnline(true);
   await session.syncNow();
 
-  await session.resubmitItem(stocking, {
+  await session.correctItem(stocking, {
     kind: 'stocking',
     boxId: 'A-002',
     payload: { ...stocking.payload, boxId: 'A-002' },

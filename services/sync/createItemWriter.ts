@@ -21,11 +21,15 @@ export type SaveOptions = { undoWindowMs?: number };
 export function createItemWriter(options: ItemWriterOptions) {
   const { queue, clock, createUuid, onQueued } = options;
 
+  function getOpenFarm(): FarmState {
+    const state = options.getFarmState();
+    if (!state) throw new Error('no farm is open');
+    return state;
+  }
+
   /** Queues all of `drafts` for the open farm, or none. Resolves once SQLite has them. */
   async function saveItems(drafts: ItemDraft[], { undoWindowMs }: SaveOptions = {}) {
-    const state = options.getFarmState();
-    if (!state) throw new Error('saveItems requires an open farm');
-
+    const state = getOpenFarm();
     const context = { state, now: clock.getNow(), isOffline: options.isOffline(), createUuid };
     const sendAfter = undoWindowMs === undefined ? undefined : performance.now() + undoWindowMs;
     const items = drafts.map((draft): QueueItem => {
@@ -37,24 +41,35 @@ export function createItemWriter(options: ItemWriterOptions) {
     return items;
   }
 
+  /** Queues rejected items again, after everything that is pending. */
+  async function resendItems(items: QueueItem[]) {
+    await queue.append(items.map((item) => ({ ...item, rejection: undefined })));
+    onQueued();
+  }
+
   /**
-   * Queues a rejected item again as `corrected`, which keeps its ids, followed by the items that
+   * Queues a rejected item of the open farm again as `corrected`, followed by the items that
    * depend on it. Those follow the crab when the correction names another box.
    */
-  async function resubmitItem(rejected: QueueItem, corrected: Item = rejected) {
-    const state = options.getFarmState();
+  async function correctItem(rejected: QueueItem, corrected: Item) {
+    const state = getOpenFarm();
     const previousBoxId = getResultingBoxId(rejected);
     const dependents = listDependentItems(queue.store.getState().items, rejected).map((item) =>
       item.boxId === previousBoxId ? { ...item, boxId: getResultingBoxId(corrected) } : item,
     );
-    const items = [{ ...rejected, ...corrected }, ...dependents].map((item) => ({
-      ...item,
-      labels: state?.farm.id === item.farmId ? buildItemLabels(item, state) : item.labels,
-      rejection: undefined,
-    }));
-    await queue.append(items);
-    onQueued();
+    await resendItems(
+      [{ ...rejected, ...corrected }, ...dependents].map((item) => ({
+        ...item,
+        labels: buildItemLabels(item, state),
+      })),
+    );
   }
 
-  return { saveItems, resubmitItem, undoItems: queue.undo, dismissItems: queue.dismiss };
+  return {
+    saveItems,
+    resendItems,
+    correctItem,
+    undoItems: queue.undo,
+    dismissItems: queue.dismiss,
+  };
 }

@@ -1,0 +1,26 @@
+import { describeItem } from '@/app/screens/box/describeEntry';
+import { useAccount } from '@/context/SessionProvider';
+import { useZonedFormatter } from '@/context/useFormatter';
+import type { QueueItem } from '@/types/queue';
+
+/** Describes a queue item with its box and time, and with its farm when that is not open. */
+export function useItemText(item: QueueItem) {
+  const { labels } = item;
+  const { formatDateTime } = useZonedFormatter(labels.timezone);
+  const isOtherFarm = useAccount().openFarmId !== item.farmId;
+  const description = describeItem(item);
+
+  return {
+    ...description,
+    title: joinParts([labels.boxCode, description.title]),
+    subtitle: joinParts([
+      formatDateTime(item.payload.at),
+      description.detail,
+      isOtherFarm ? labels.farmName : undefined,
+    ]),
+  };
+}
+
+function joinParts(parts: (string | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
