@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FarmLayoutScreen } from '@/app/screens/layout/FarmLayoutScreen';
 import { SettingsScreen } from '@/app/screens/settings/SettingsScreen';
 import { AppIcon, type IconName } from '@/components/AppIcon';
 import { fontFamilies, useColors } from '@/components/theme';
@@ -44,6 +45,7 @@ export function TabNavigator() {
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, borderTopColor: colors.border },
       })}
     >
+      <Tab.Screen name="Boxes" component={FarmLayoutScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { useFarm } from '@/context/FarmProvider';
+import type { BoxFilter } from '@/domain/boxSections';
+import { findById } from '@/domain/farmState';
+
+type Props = { filter: BoxFilter; onClearFilter(): void };
+
+export function NoMatchState({ filter, onClearFilter }: Props) {
+  const { t } = useTranslation();
+  const status = findById(useFarm().statuses, filter);
+
+  return (
+    <EmptyState
+      icon="filter-outline"
+      title={
+        status ? t('layout.noMatch.status', { name: status.name }) : t('layout.noMatch.emptyBoxes')
+      }
+      action={{ label: t('layout.noMatch.action'), onPress: onClearFilter }}
+    />
+  );
+}

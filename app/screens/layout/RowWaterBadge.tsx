@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { bandIcons, bandTones } from '@/components/BandBadge';
+import { ToneBadge } from '@/components/ToneBadge';
+import { useFarm } from '@/context/FarmProvider';
+import { useNow } from '@/context/useNow';
+import { findSystemState } from '@/domain/waterState';
+import { formatReading } from '@/locales/formatReading';
+
+/** Names the worst reading of a water system. Renders nothing while all are within target. */
+export function RowWaterBadge({ systemId }: { systemId: string }) {
+  const { t } = useTranslation();
+  const systemState = findSystemState(useFarm(), systemId, useNow());
+  const [worst, ...others] = systemState?.readingsOutsideTarget ?? [];
+  if (!worst) return null;
+
+  const { system, parameter, reading, band, isOld } = worst;
+  const parts = [
+    `${system.name}: ${parameter.name} ${formatReading(reading.value, parameter)}`,
+    t(`water.bands.${band}`),
+    isOld && t('layout.water.old'),
+    others.length > 0 && t('layout.water.otherCount', { count: others.length }),
+  ];
+
+  return (
+    <View style={styles.line}>
+      <ToneBadge
+        label={parts.filter(Boolean).join(' · ')}
+        tone={bandTones[band]}
+        icon={bandIcons[band]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ line: { flexDirection: 'row' } });
