@@ -2,7 +2,12 @@ import { memo } from 'react';
 
 import { BoxDetailScreen } from '@/app/screens/box/BoxDetailScreen';
 import { BoxSearchScreen } from '@/app/screens/layout/BoxSearchScreen';
+import { ParameterFormScreen } from '@/app/screens/parameters/ParameterFormScreen';
+import { ParametersScreen } from '@/app/screens/parameters/ParametersScreen';
+import { WaterSystemsScreen } from '@/app/screens/parameters/WaterSystemsScreen';
 import { ScannerScreen } from '@/app/screens/scanner/ScannerScreen';
+import { AddReadingScreen } from '@/app/screens/water/AddReadingScreen';
+import { ReadingsScreen } from '@/app/screens/water/ReadingsScreen';
 
 import { renderAccountScreens } from './renderAccountScreens';
 import { Stack, STACK_OPTIONS } from './Stack';
@@ -15,6 +20,11 @@ export const FarmNavigator = memo(function FarmNavigator() {
       <Stack.Screen name="BoxSearch" component={BoxSearchScreen} />
       <Stack.Screen name="Scanner" component={ScannerScreen} />
       <Stack.Screen name="BoxDetail" component={BoxDetailScreen} />
+      <Stack.Screen name="AddReading" component={AddReadingScreen} />
+      <Stack.Screen name="Readings" component={ReadingsScreen} />
+      <Stack.Screen name="Parameters" component={ParametersScreen} />
+      <Stack.Screen name="ParameterForm" component={ParameterFormScreen} />
+      <Stack.Screen name="WaterSystems" component={WaterSystemsScreen} />
       {renderAccountScreens()}
     </Stack.Navigator>
   );

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FarmLayoutScreen } from '@/app/screens/layout/FarmLayoutScreen';
+import { ReportsScreen } from '@/app/screens/reports/ReportsScreen';
 import { SettingsScreen } from '@/app/screens/settings/SettingsScreen';
+import { WaterDashboardScreen } from '@/app/screens/water/WaterDashboardScreen';
 import { AppIcon, type IconName } from '@/components/AppIcon';
 import { fontFamilies, useColors } from '@/components/theme';
 import type { TabParams } from '@/types/navigation';
@@ -46,6 +48,8 @@ export function TabNavigator() {
       })}
     >
       <Tab.Screen name="Boxes" component={FarmLayoutScreen} />
+      <Tab.Screen name="Water" component={WaterDashboardScreen} />
+      <Tab.Screen name="Reports" component={ReportsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -45,6 +45,7 @@ export const parameters = {
     advice: 'Shown to everyone when a value leaves its target.',
   },
   automaticMargin: 'Automatic',
+  outsideValidRange: 'Keep it within the valid values, {{min}} to {{max}}',
   validMinNotBelowMax: 'This has to be below the highest valid value',
   types: {
     other: 'Something else',

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAction } from '@/app/hooks/useAction';
+import { ExportButton } from '@/app/screens/reports/ExportButton';
+import { useFarm } from '@/context/FarmProvider';
+import { useReportExports, type ProductionSelection } from '@/context/useReports';
+import { getPeriodLabel } from '@/domain/reportPeriod';
+
+export function ProductionExportButton({ selection }: { selection: ProductionSelection }) {
+  const { t } = useTranslation();
+  const { farm } = useFarm();
+  const { shareProduction } = useReportExports();
+  const { runAction, isRunning } = useAction();
+  const baseName = t('production.fileName', { farm: farm.name, period: getPeriodLabel(selection) });
+
+  return (
+    <ExportButton
+      isLoading={isRunning}
+      onPress={() => runAction(() => shareProduction(selection, baseName))}
+    />
+  );
+}

@@ -1,0 +1,122 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LineChart, type LineChartDotRenderProps } from 'react-native-chart-kit/v2';
+import { Circle, Line } from 'react-native-svg';
+
+import { fontFamilies, useColors, withAlpha } from '@/components/theme';
+import { computeValueRange, findTargetRange } from '@/domain/chartScale';
+import { formatNumber } from '@/locales/formatNumber';
+import { formatTarget } from '@/locales/formatReading';
+import type { ReportBucket, ReportPeriod, WaterParameter } from '@/types/api';
+
+import { ChartLegend, type LegendEntry } from './ChartLegend';
+import { usePeriodFormatter } from './usePeriodFormatter';
+
+const CHART_HEIGHT = 200;
+const FONT_SIZE = 12;
+const RANGE_ALPHA = 0.28;
+const TARGET_ALPHA = 0.16;
+
+type Props = { parameter: WaterParameter; period: ReportPeriod; buckets: ReportBucket[] };
+
+/** Draws each bucket's mean and min-max range over the target band. Expects at least one value. */
+export function WaterChart({ parameter, period, buckets }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { formatBucket } = usePeriodFormatter();
+  const [width, setWidth] = useState(0);
+
+  const values = buckets.flatMap(({ min, max }) => [min, max]).filter((value) => value !== null);
+  const range = computeValueRange(values, parameter);
+  const target = findTargetRange(range, parameter);
+  const rangeColor = withAlpha(colors.accent, RANGE_ALPHA);
+  const targetColor = withAlpha(colors.successVivid, TARGET_ALPHA);
+  const { unit } = parameter;
+
+  const legend: LegendEntry[] = [
+    {
+      label: unit ? t('reports.legend.meanInUnit', { unit }) : t('reports.legend.mean'),
+      color: colors.accent,
+    },
+    { label: t('reports.legend.range'), color: rangeColor },
+  ];
+  if (target) legend.push({ label: formatTarget(parameter), color: targetColor });
+  if (buckets.some((bucket) => bucket.outOfRangeCount > 0)) {
+    legend.push({ label: t('reports.outOfRange'), color: colors.dangerVivid });
+  }
+
+  // The chart gives a dot only its own position, and draws the series in order.
+  const maxYByIndex = new Map<number, number>();
+  function renderDot({ seriesKey, dataIndex, x, y }: LineChartDotRenderProps<ReportBucket>) {
+    if (seriesKey === 'max') {
+      maxYByIndex.set(dataIndex, y);
+      return null;
+    }
+    if (seriesKey === 'min') {
+      const bar = { x1: x, x2: x, y1: maxYByIndex.get(dataIndex), y2: y };
+      return <Line {...bar} stroke={rangeColor} strokeWidth={6} strokeLinecap="round" />;
+    }
+    return buckets[dataIndex]?.outOfRangeCount ? (
+      <Circle cx={x} cy={y} r={4.5} fill={colors.dangerVivid} stroke={colors.background} />
+    ) : (
+      <Circle cx={x} cy={y} r={2.5} fill={colors.accent} />
+    );
+  }
+
+  return (
+    <View>
+      <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        {width > 0 && (
+          <LineChart
+            accessibilityLabel={t('reports.chartLabel', { name: parameter.name })}
+            data={buckets}
+            xKey="label"
+            series={[
+              { yKey: 'max', label: t('reports.max'), color: rangeColor, strokeOpacity: 0 },
+              { yKey: 'min', label: t('reports.min'), color: rangeColor, strokeOpacity: 0 },
+              { yKey: 'mean', label: t('reports.mean'), color: colors.accent, strokeWidth: 2 },
+            ]}
+            width={width}
+            height={CHART_HEIGHT}
+            yDomain={[range.min, range.max]}
+            referenceBands={
+              target && [{ y1: target.min, y2: target.max, color: targetColor, opacity: 1 }]
+            }
+            formatXLabel={(label) => formatBucket(period, String(label))}
+            formatYLabel={(value) => formatNumber(value, parameter.decimals)}
+            labelStrategy="skip"
+            labelMinGap={FONT_SIZE}
+            showHorizontalGridLines
+            legend={false}
+            renderDot={renderDot}
+            interaction={{ mode: 'tap', deselectOnOutsidePress: true }}
+            crosshair
+            tooltip={{ shared: true, fontSize: FONT_SIZE, labelFontSize: FONT_SIZE }}
+            theme={{
+              background: colors.background,
+              plotBackground: colors.background,
+              grid: colors.border,
+              axis: colors.controlBorder,
+              text: colors.text,
+              mutedText: colors.textSecondary,
+              typography: { fontFamily: fontFamilies.medium, axisLabelSize: FONT_SIZE },
+              tooltip: {
+                background: colors.selected,
+                border: colors.selected,
+                text: colors.onBrand,
+                mutedText: colors.onBrand,
+              },
+            }}
+          />
+        )}
+      </View>
+      <ChartLegend entries={legend} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The chart pads its plot, which would indent it from the table.
+  chart: { height: CHART_HEIGHT, marginHorizontal: -10 },
+});

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SelectField } from '@/components/SelectField';
+import { spacing } from '@/components/theme';
+import { useFarm } from '@/context/FarmProvider';
+import type { WaterSelection } from '@/context/useReports';
+import { listActive } from '@/domain/farmState';
+import type { WaterSystem } from '@/types/api';
+
+import { PeriodControls } from './PeriodControls';
+
+const WHOLE_FARM = 'wholeFarm';
+
+type Props = { selection: WaterSelection; onChange: (changes: Partial<WaterSelection>) => void };
+
+export function WaterFilters({ selection, onChange }: Props) {
+  const { t } = useTranslation();
+  const { parameters, systems } = useFarm();
+
+  function listOptions(entities: Pick<WaterSystem, 'id' | 'name' | 'archived'>[]) {
+    const archivedEntities = entities.filter((entity) => entity.archived);
+    return [...listActive(entities), ...archivedEntities].map(({ id, name, archived }) => ({
+      value: id,
+      label: archived ? t('reports.archivedName', { name }) : name,
+    }));
+  }
+
+  return (
+    <>
+      <View style={styles.fieldPair}>
+        <SelectField
+          label={t('reports.parameter')}
+          isLabelHidden
+          options={listOptions(parameters)}
+          value={selection.parameterId}
+          onChange={(parameterId) => onChange({ parameterId })}
+          style={styles.pairedField}
+        />
+        <SelectField
+          label={t('water.system')}
+          isLabelHidden
+          options={[{ value: WHOLE_FARM, label: t('water.wholeFarm') }, ...listOptions(systems)]}
+          value={selection.systemId ?? WHOLE_FARM}
+          onChange={(value) => onChange({ systemId: value === WHOLE_FARM ? undefined : value })}
+          style={styles.pairedField}
+        />
+      </View>
+      <PeriodControls
+        periods={['day', 'month', 'year']}
+        selection={selection}
+        onChange={onChange}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fieldPair: { flexDirection: 'row', gap: spacing.sm },
+  pairedField: { flex: 1 },
+});
