@@ -1,6 +1,11 @@
 import { memo } from 'react';
 
 import { BoxDetailScreen } from '@/app/screens/box/BoxDetailScreen';
+import { CrabRecordScreen } from '@/app/screens/box/CrabRecordScreen';
+import { TransferScreen } from '@/app/screens/box/TransferScreen';
+import { IssueDetailScreen } from '@/app/screens/issues/IssueDetailScreen';
+import { IssueFormScreen } from '@/app/screens/issues/IssueFormScreen';
+import { OpenIssuesScreen } from '@/app/screens/issues/OpenIssuesScreen';
 import { BoxSearchScreen } from '@/app/screens/layout/BoxSearchScreen';
 import { ParameterFormScreen } from '@/app/screens/parameters/ParameterFormScreen';
 import { ParametersScreen } from '@/app/screens/parameters/ParametersScreen';
@@ -20,6 +25,11 @@ export const FarmNavigator = memo(function FarmNavigator() {
       <Stack.Screen name="BoxSearch" component={BoxSearchScreen} />
       <Stack.Screen name="Scanner" component={ScannerScreen} />
       <Stack.Screen name="BoxDetail" component={BoxDetailScreen} />
+      <Stack.Screen name="CrabRecord" component={CrabRecordScreen} />
+      <Stack.Screen name="Transfer" component={TransferScreen} />
+      <Stack.Screen name="IssueDetail" component={IssueDetailScreen} />
+      <Stack.Screen name="IssueForm" component={IssueFormScreen} />
+      <Stack.Screen name="OpenIssues" component={OpenIssuesScreen} />
       <Stack.Screen name="AddReading" component={AddReadingScreen} />
       <Stack.Screen name="Readings" component={ReadingsScreen} />
       <Stack.Screen name="Parameters" component={ParametersScreen} />

@@ -1,7 +1,5 @@
 export const issues = {
   openIssues: 'Open issues',
-  openCount_one: '{{count}} open issue',
-  openCount_other: '{{count}} open issues',
   noneTitle: 'No open issues',
   noneText: 'When a crab has a problem, open its box and tap Issue.',
   noneOfSeverity: 'No open issue has this severity.',

@@ -1,0 +1,68 @@
+import { FormikProvider } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import {
+  buildOptionalTextSchema,
+  buildRequiredTextSchema,
+  toOptionalText,
+} from '@/app/forms/fieldSchemas';
+import { FormDateField } from '@/app/forms/FormDateField';
+import { useForm } from '@/app/forms/useForm';
+import { useSaveItems } from '@/app/hooks/useSaveItems';
+import { ActionButton } from '@/components/ActionButton';
+import { ActionSheet } from '@/components/ActionSheet';
+import { InlineNotice } from '@/components/InlineNotice';
+import { useFarm } from '@/context/FarmProvider';
+import { useFormatter } from '@/context/useFormatter';
+import { buildIssueReference, type MergedIssue } from '@/domain/issues';
+import { LIMITS } from '@/domain/limits';
+import type { ItemDraft } from '@/types/queue';
+
+import { buildIssueDateSchema, getTreatmentTime } from './issueForms';
+import { TreatmentFields } from './TreatmentFields';
+
+type Props = { issue: MergedIssue; isOpen: boolean; onClose(): void };
+
+export function TreatmentSheet({ issue, isOpen, onClose }: Props) {
+  const { t } = useTranslation();
+  const { timezone } = useFarm().farm;
+  const formatter = useFormatter();
+  const saveItems = useSaveItems();
+
+  const { formik, formError, submit } = useForm({
+    initialValues: { action: '', dose: '', date: '' },
+    schema: object({
+      action: buildRequiredTextSchema(LIMITS.treatmentActionLength),
+      dose: buildOptionalTextSchema(LIMITS.doseLength),
+      date: buildIssueDateSchema(issue.startedAt, formatter),
+    }),
+    async onSubmit({ action, dose, date }, { resetForm }) {
+      const draft: ItemDraft = {
+        kind: 'treatment',
+        ...buildIssueReference(issue),
+        at: getTreatmentTime(date, formatter.getToday(), timezone),
+        payload: { issueId: issue.id, action: action.trim(), dose: toOptionalText(dose) },
+      };
+      if (!(await saveItems([draft], t('issues.detail.treatmentSaved')))) return;
+      resetForm();
+      onClose();
+    },
+  });
+
+  return (
+    <ActionSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('issues.detail.addTreatment')}
+      subtitle={issue.title}
+    >
+      <FormikProvider value={formik}>
+        <TreatmentFields />
+        <FormDateField name="date" label={t('issues.fields.date')} />
+        {!!formError && <InlineNotice tone="danger" message={formError} />}
+        <ActionButton label={t('issues.detail.saveTreatment')} onPress={submit} />
+      </FormikProvider>
+    </ActionSheet>
+  );
+}
