@@ -13,10 +13,11 @@ export type TabParams = {
 
 export type StackParams = {
   // Signed out
-  SignIn: { email?: string } | undefined;
+  SignIn: undefined;
   SignUp: undefined;
   Verify: { email: string; password: string };
   PasswordReset: { email?: string } | undefined;
+  NewPassword: { email: string };
 
   // Signed in, with or without an open farm
   FarmPicker: undefined;

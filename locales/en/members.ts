@@ -1,1 +1,39 @@
-export const members = {};
+export const members = {
+  title: 'Members',
+  people: 'People',
+  you: '{{name}} (you)',
+  joinedOn: 'Joined {{date}}',
+  invites: 'Invite codes',
+  noInvites: 'No code is waiting to be used. Each worker needs their own.',
+  invite: 'Invite a worker',
+  inviteTitle: 'Invite code',
+  inviteSubtitle: 'For one worker',
+  validUntil: 'Valid until {{time}}',
+  inviteHelp: 'The worker creates an account in Brackish, taps “Join a farm” and enters this code.',
+  shareCode: 'Share code',
+  shareMessage:
+    'Join {{farmName}} on Brackish. Create an account, tap “Join a farm” and enter this code: {{code}}\nIt works once, for 7 days.',
+  revoke: 'Revoke code',
+  revokeTitle: 'Revoke {{code}}?',
+  revokeMessage: 'Nobody can join with it after this.',
+  revoked: 'Code revoked',
+  transfer: 'Make owner',
+  transferHelp: 'You become a worker',
+  transferTitle: 'Make {{name}} the owner?',
+  transferMessage:
+    'You become a worker, and can no longer change the farm’s settings or members. Only {{name}} can give ownership back.',
+  transferred: '{{name}} now owns the farm',
+  remove: 'Remove from farm',
+  removeHelp: 'Their entries stay in the records',
+  removeTitle: 'Remove {{name}}?',
+  removeMessage:
+    'They lose access at once. Entries that are still pending on their phone will not be saved.',
+  removed: '{{name}} was removed',
+  leave: 'Leave farm',
+  leaveTitle: 'Leave {{farmName}}?',
+  leaveMessage: 'Your entries stay in its records. You need a new invite code to come back.',
+  leavePending_one: '{{count}} pending item has not been sent, and will not be saved if you leave.',
+  leavePending_other:
+    '{{count}} pending items have not been sent, and will not be saved if you leave.',
+  left: 'You left {{farmName}}',
+};

@@ -1,13 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useSignOut } from '@/app/screens/account/useSignOut';
 import { TabScreenFrame } from '@/app/shell/TabScreenFrame';
-import { OwnerSettingNotice } from '@/app/shell/OwnerSettingNotice';
+import { ActionButton } from '@/components/ActionButton';
+import { InitialsAvatar } from '@/components/InitialsAvatar';
+import { ListRow } from '@/components/ListRow';
 import { ScrollBody } from '@/components/ScrollBody';
+import { useFarm } from '@/context/FarmProvider';
+import { useAccount, useQueueItems } from '@/context/SessionProvider';
+import { usePullToRefresh } from '@/context/usePullToRefresh';
+import { isPending, isRejected } from '@/domain/queueItems';
+
+import { FarmSections } from './FarmSections';
+import { PreferenceRows } from './PreferenceRows';
+import { SettingsRow } from './SettingsRow';
+import { SettingsSection } from './SettingsSection';
 
 export function SettingsScreen() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { farm } = useFarm();
+  const { user } = useAccount();
+  const signOut = useSignOut();
+  const pullToRefresh = usePullToRefresh();
+
   return (
     <TabScreenFrame>
-      <ScrollBody>
-        <OwnerSettingNotice />
+      <ScrollBody {...pullToRefresh}>
+        {user && (
+          <ListRow
+            variant="card"
+            title={user.displayName}
+            subtitle={`${t(`farms.roles.${farm.role}`)} · ${user.email}`}
+            leading={<InitialsAvatar name={user.displayName} size={44} />}
+            onPress={() => navigate('Account')}
+          />
+        )}
+        <FarmSections />
+        <SettingsSection title={t('settings.phoneSection')}>
+          <SyncQueueRow />
+          <PreferenceRows />
+        </SettingsSection>
+        <ActionButton
+          variant="secondary"
+          icon="logout"
+          label={t('account.signOut')}
+          onPress={signOut}
+        />
       </ScrollBody>
     </TabScreenFrame>
+  );
+}
+
+function SyncQueueRow() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const items = useQueueItems();
+  const pendingCount = items.filter(isPending).length;
+  const rejectedCount = items.filter(isRejected).length;
+  const counts = [
+    pendingCount > 0 && t('settings.waitingCount', { count: pendingCount }),
+    rejectedCount > 0 && t('sync.rejectedCount', { count: rejectedCount }),
+  ];
+
+  return (
+    <SettingsRow
+      icon="cloud-upload-outline"
+      title={t('settings.syncQueue')}
+      subtitle={counts.filter(Boolean).join(' · ') || t('settings.allSent')}
+      onPress={() => navigate('SyncQueue')}
+    />
   );
 }

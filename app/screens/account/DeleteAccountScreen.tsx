@@ -1,0 +1,75 @@
+import { FormikProvider } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { FormIntro } from '@/app/forms/FormIntro';
+import { SubmitBar } from '@/app/forms/SubmitBar';
+import { useForm } from '@/app/forms/useForm';
+import { useFeedback } from '@/app/hooks/useFeedback';
+import { PasswordField } from '@/app/screens/auth/CredentialFields';
+import { currentPasswordSchema } from '@/app/screens/auth/credentialSchemas';
+import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
+import { useConfirm } from '@/components/ConfirmProvider';
+import { InlineNotice } from '@/components/InlineNotice';
+import { ScrollBody } from '@/components/ScrollBody';
+import { useQueueItems } from '@/context/SessionProvider';
+import { useFarmList } from '@/context/useFarmList';
+import { useProfile } from '@/context/useProfile';
+import { isPending } from '@/domain/queueItems';
+
+const schema = object({ password: currentPasswordSchema });
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation();
+  const { deleteAccount } = useProfile();
+  const { showSuccess } = useFeedback();
+  const confirm = useConfirm();
+  const pendingCount = useQueueItems().filter(isPending).length;
+  const { farms = [] } = useFarmList();
+  const ownedFarmNames = farms.filter(({ role }) => role === 'owner').map(({ name }) => name);
+  const canDelete = ownedFarmNames.length === 0;
+
+  const form = useForm({
+    initialValues: { password: '' },
+    schema,
+    async onSubmit({ password }) {
+      const isConfirmed = await confirm({
+        title: t('account.deleteTitle'),
+        message: t('account.deleteMessage'),
+        confirmLabel: t('account.deleteForGood'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      await deleteAccount(password);
+      showSuccess(t('account.deleted'));
+    },
+  });
+
+  return (
+    <StackScreenFrame
+      title={t('account.delete')}
+      footer={canDelete && <SubmitBar form={form} variant="danger" label={t('account.delete')} />}
+    >
+      <ScrollBody>
+        <FormIntro icon="account-remove-outline" tone="danger" text={t('account.deleteIntro')} />
+        {pendingCount > 0 && (
+          <InlineNotice
+            tone="warning"
+            message={t('account.deletePending', { count: pendingCount })}
+          />
+        )}
+        {canDelete ? (
+          <FormikProvider value={form.formik}>
+            <PasswordField onSubmitEditing={form.submit} />
+          </FormikProvider>
+        ) : (
+          <InlineNotice
+            tone="warning"
+            title={t('account.ownedFarmsTitle', { farmNames: ownedFarmNames.join(', ') })}
+            message={t('account.ownedFarmsMessage')}
+          />
+        )}
+      </ScrollBody>
+    </StackScreenFrame>
+  );
+}

@@ -1,0 +1,18 @@
+import type { IconName } from '@/components/AppIcon';
+import { IconCircle } from '@/components/IconCircle';
+import { ListRow, type ListRowProps } from '@/components/ListRow';
+
+type Props = Omit<ListRowProps, 'leading' | 'titleColor'> & {
+  icon: IconName;
+  isDestructive?: boolean;
+};
+
+export function SettingsRow({ icon, isDestructive = false, ...rowProps }: Props) {
+  return (
+    <ListRow
+      {...rowProps}
+      titleColor={isDestructive ? 'danger' : undefined}
+      leading={<IconCircle icon={icon} tone={isDestructive ? 'danger' : 'primary'} />}
+    />
+  );
+}
