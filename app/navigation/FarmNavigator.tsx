@@ -6,10 +6,14 @@ import { TransferScreen } from '@/app/screens/box/TransferScreen';
 import { IssueDetailScreen } from '@/app/screens/issues/IssueDetailScreen';
 import { IssueFormScreen } from '@/app/screens/issues/IssueFormScreen';
 import { OpenIssuesScreen } from '@/app/screens/issues/OpenIssuesScreen';
+import { LabelsScreen } from '@/app/screens/labels/LabelsScreen';
 import { BoxSearchScreen } from '@/app/screens/layout/BoxSearchScreen';
 import { ParameterFormScreen } from '@/app/screens/parameters/ParameterFormScreen';
 import { ParametersScreen } from '@/app/screens/parameters/ParametersScreen';
 import { WaterSystemsScreen } from '@/app/screens/parameters/WaterSystemsScreen';
+import { RowBoxesScreen } from '@/app/screens/rows/RowBoxesScreen';
+import { RowFormScreen } from '@/app/screens/rows/RowFormScreen';
+import { RowsScreen } from '@/app/screens/rows/RowsScreen';
 import { ScannerScreen } from '@/app/screens/scanner/ScannerScreen';
 import { AddReadingScreen } from '@/app/screens/water/AddReadingScreen';
 import { ReadingsScreen } from '@/app/screens/water/ReadingsScreen';
@@ -22,6 +26,10 @@ export const FarmNavigator = memo(function FarmNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Rows" component={RowsScreen} />
+      <Stack.Screen name="RowForm" component={RowFormScreen} />
+      <Stack.Screen name="RowBoxes" component={RowBoxesScreen} />
+      <Stack.Screen name="Labels" component={LabelsScreen} />
       <Stack.Screen name="BoxSearch" component={BoxSearchScreen} />
       <Stack.Screen name="Scanner" component={ScannerScreen} />
       <Stack.Screen name="BoxDetail" component={BoxDetailScreen} />

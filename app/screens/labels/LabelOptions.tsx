@@ -1,0 +1,84 @@
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useRowOptions } from '@/app/screens/rows/useRowOptions';
+import { SelectField } from '@/components/SelectField';
+import { spacing } from '@/components/theme';
+import { LABEL_FORMATS, type LabelFormat } from '@/domain/labelSheet';
+import type { Row } from '@/types/api';
+
+const CHOSEN_BOXES = 'chosen';
+const OPEN_PICKER = 'picker';
+const MIN_FIELD_WIDTH = 165;
+
+type Props = {
+  rows: Row[];
+  /** Undefined while individual boxes are chosen. */
+  rowId: string | undefined;
+  labelCount: number;
+  format: LabelFormat;
+  disabled: boolean;
+  onChangeRow(rowId: string): void;
+  onPickBoxes(): void;
+  onChangeFormat(format: LabelFormat): void;
+};
+
+export function LabelOptions({ rows, rowId, labelCount, format, disabled, ...handlers }: Props) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const rowOptions = useRowOptions(rows);
+  const chosenBoxes = { value: CHOSEN_BOXES, label: t('rows.boxCount', { count: labelCount }) };
+  const fieldProps = {
+    disabled,
+    isLabelHidden: true,
+    fill: 'background',
+    style: [styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }],
+  } satisfies Partial<ComponentProps<typeof SelectField>>;
+
+  function changeScope(value: string) {
+    if (value === OPEN_PICKER) handlers.onPickBoxes();
+    else if (value !== CHOSEN_BOXES) handlers.onChangeRow(value);
+  }
+
+  function changeFormat(key: string) {
+    const chosenFormat = LABEL_FORMATS.find((candidate) => getFormatKey(candidate) === key);
+    if (chosenFormat) handlers.onChangeFormat(chosenFormat);
+  }
+
+  return (
+    <View style={styles.line}>
+      <SelectField
+        {...fieldProps}
+        label={t('labels.scope')}
+        isSearchable={rowOptions.isSearchable}
+        options={[
+          { value: OPEN_PICKER, label: t('labels.chooseBoxes') },
+          ...(rowId ? [] : [chosenBoxes]),
+          ...rowOptions.options,
+        ]}
+        value={rowId ?? CHOSEN_BOXES}
+        onChange={changeScope}
+      />
+      <SelectField
+        {...fieldProps}
+        label={t('labels.format')}
+        options={LABEL_FORMATS.map((option) => ({
+          value: getFormatKey(option),
+          label: `${t(`labels.papers.${option.paper}`)} · ${t(`labels.sizes.${option.size}`)}`,
+        }))}
+        value={getFormatKey(format)}
+        onChange={changeFormat}
+      />
+    </View>
+  );
+}
+
+function getFormatKey({ paper, size }: LabelFormat): string {
+  return `${paper}/${size}`;
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  field: { flexGrow: 1, flexShrink: 1 },
+});
