@@ -40,7 +40,7 @@ type ReferencedRecords struct {
 	Boxes    []Box
 	// OccupiedBoxIDs are the Boxes that hold an active crab.
 	OccupiedBoxIDs []uuid.UUID
-	// Crabs are the whole lineages of the named crabs and issues.
+	// Crabs are the named crabs and the current crab of each named lineage. A crab can occur twice.
 	Crabs   []Crab
 	Issues  []Issue
 	Entries []TimelineEntry

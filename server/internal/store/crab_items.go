@@ -42,16 +42,19 @@ func (w *crabItemWriter) apply(item domain.CrabItem) *domain.FieldError {
 }
 
 func (w *crabItemWriter) save(tx *farmTx) error {
+	if err := stampBoxes(tx, w.changes.ListChangedBoxIDs()); err != nil {
+		return err
+	}
+	if err := reuseForeignKeyPlans(tx); err != nil {
+		return err
+	}
 	if err := execWithJSON(tx, upsertCrabsSQL, w.changes.ListChangedCrabs(), tx.FarmID); err != nil {
 		return err
 	}
 	if err := execWithJSON(tx, upsertIssuesSQL, w.changes.ListChangedIssues(), tx.FarmID); err != nil {
 		return err
 	}
-	if err := execWithJSON(tx, insertEntriesSQL, w.changes.ListEntries(), tx.FarmID, w.userID); err != nil {
-		return err
-	}
-	return stampBoxes(tx, w.changes.ListChangedBoxIDs())
+	return execWithJSON(tx, insertEntriesSQL, w.changes.ListEntries(), tx.FarmID, w.userID)
 }
 
 func loadReferencedRecords(tx *farmTx, references domain.CrabReferences) (records domain.ReferencedRecords, err error) {
@@ -80,10 +83,25 @@ func loadReferencedRecords(tx *farmTx, references domain.CrabReferences) (record
 	for _, issue := range records.Issues {
 		crabIDs = append(crabIDs, issue.LineageID)
 	}
-	records.Crabs, err = findByIDs[domain.Crab](tx, crabIDs, `
-		SELECT * FROM crabs
-		WHERE (farm_id, lineage_id) IN (SELECT farm_id, lineage_id FROM crabs WHERE farm_id = ? AND id = ANY(?))`)
+	records.Crabs, err = findCrabsWithSuccessors(tx, crabIDs)
 	return records, err
+}
+
+// findCrabsWithSuccessors returns the crabs with ids, and the current crab of each transferred one.
+func findCrabsWithSuccessors(tx *farmTx, ids []uuid.UUID) ([]domain.Crab, error) {
+	crabs, err := findByIDs[domain.Crab](tx, ids, "SELECT * FROM crabs WHERE farm_id = ? AND id = ANY(?)")
+	if err != nil {
+		return nil, err
+	}
+	var lineageIDs []uuid.UUID
+	for _, crab := range crabs {
+		if crab.State == domain.CrabTransferred {
+			lineageIDs = append(lineageIDs, crab.LineageID)
+		}
+	}
+	successors, err := findByIDs[domain.Crab](tx, lineageIDs,
+		"SELECT * FROM crabs WHERE farm_id = ? AND lineage_id = ANY(?) AND state <> 'transferred'")
+	return append(crabs, successors...), err
 }
 
 // findByIDs runs a query whose parameters are the farm's id and ids, unless ids is empty.

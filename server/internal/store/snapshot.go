@@ -5,7 +5,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"brackish/server/internal/domain"
 )
@@ -32,11 +31,10 @@ func (s *Store) GetSnapshot(ctx context.Context, farmID uuid.UUID, sinceRevision
 			return err
 		}
 		snapshot.IsFull = !snapshot.AllowsDelta(sinceRevision, epoch)
-		boxFilter := gorm.Expr("box.farm_id = ? AND box.deleted_at IS NULL", farmID)
-		if !snapshot.IsFull {
-			boxFilter = gorm.Expr("box.farm_id = ? AND box.revision > ?", farmID, *sinceRevision)
+		if snapshot.IsFull {
+			return loadAllBoxes(db, farmID, &snapshot)
 		}
-		return loadBoxes(db, boxFilter, &snapshot)
+		return loadChangedBoxes(db, farmID, *sinceRevision, &snapshot)
 	})
 	return snapshot, err
 }
@@ -56,26 +54,4 @@ func loadFarmSettings(db *gorm.DB, farmID uuid.UUID, snapshot *domain.Snapshot) 
 	}
 	snapshot.Water, err = loadWaterState(db, farmID)
 	return err
-}
-
-func loadBoxes(db *gorm.DB, boxFilter clause.Expr, snapshot *domain.Snapshot) error {
-	err := db.Raw(`
-		SELECT box.id, row_id, code, position, qr_token, box.deleted_at
-		FROM boxes AS box JOIN box_rows ON box_rows.farm_id = box.farm_id AND box_rows.id = box.row_id
-		WHERE ? ORDER BY sort_index, position`, boxFilter).Scan(&snapshot.Boxes).Error
-	if err != nil {
-		return err
-	}
-	err = db.Raw(`
-		SELECT crab.* FROM boxes AS box
-		JOIN crabs AS crab ON crab.farm_id = box.farm_id AND crab.box_id = box.id AND crab.state = 'active'
-		WHERE ?`, boxFilter).Scan(&snapshot.Crabs).Error
-	if err != nil {
-		return err
-	}
-	return db.Raw(`
-		SELECT issue.* FROM boxes AS box
-		JOIN crabs AS crab ON crab.farm_id = box.farm_id AND crab.box_id = box.id AND crab.state = 'active'
-		JOIN issues AS issue ON issue.farm_id = crab.farm_id AND issue.lineage_id = crab.lineage_id AND issue.resolved_at IS NULL
-		WHERE ? ORDER BY issue.opened_at, issue.id`, boxFilter).Scan(&snapshot.OpenIssues).Error
 }

@@ -1,0 +1,96 @@
+package store
+
+import (
+	"cmp"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"brackish/server/internal/domain"
+)
+
+func loadAllBoxes(db *gorm.DB, farmID uuid.UUID, snapshot *domain.Snapshot) error {
+	if err := loadBoxes(db, gorm.Expr("farm_id = ? AND deleted_at IS NULL", farmID), snapshot); err != nil {
+		return err
+	}
+	return loadActiveCrabs(db, gorm.Expr("crab.farm_id = ?", farmID), snapshot)
+}
+
+func loadChangedBoxes(db *gorm.DB, farmID uuid.UUID, sinceRevision int64, snapshot *domain.Snapshot) error {
+	err := loadBoxes(db, gorm.Expr("farm_id = ? AND revision > ?", farmID, sinceRevision), snapshot)
+	if err != nil || len(snapshot.Boxes) == 0 {
+		return err
+	}
+	boxIDs := make([]uuid.UUID, len(snapshot.Boxes))
+	for index, box := range snapshot.Boxes {
+		boxIDs[index] = box.ID
+	}
+	return loadActiveCrabs(db, gorm.Expr("crab.farm_id = ? AND crab.box_id = ANY(?)", farmID, toArray(boxIDs)), snapshot)
+}
+
+func loadBoxes(db *gorm.DB, filter clause.Expr, snapshot *domain.Snapshot) (err error) {
+	query := db.Raw("SELECT id, row_id, code, position, qr_token, deleted_at FROM boxes WHERE ?", filter)
+	snapshot.Boxes, err = scanRecords(query, func(box *domain.Box) []any {
+		return []any{&box.ID, &box.RowID, &box.Code, &box.Position, &box.QRToken, &box.DeletedAt}
+	})
+	sortBoxes(snapshot.Boxes, snapshot.Rows)
+	return err
+}
+
+// loadActiveCrabs loads the active crabs that match filter, and their open issues.
+func loadActiveCrabs(db *gorm.DB, filter clause.Expr, snapshot *domain.Snapshot) (err error) {
+	query := db.Raw(`
+		SELECT id, lineage_id, previous_crab_id, box_id, status_id, status_at, stocked_at, sex, lot,
+			stocked_weight_decigrams, weight_decigrams, weighed_at, last_fed_at, last_checked_at
+		FROM crabs AS crab WHERE ? AND state = 'active'`, filter)
+	snapshot.Crabs, err = scanRecords(query, func(crab *domain.Crab) []any {
+		return []any{
+			&crab.ID, &crab.LineageID, &crab.PreviousCrabID, &crab.BoxID, &crab.StatusID, &crab.StatusAt, &crab.StockedAt, &crab.Sex, &crab.Lot,
+			&crab.StockedWeightDecigrams, &crab.WeightDecigrams, &crab.WeighedAt, &crab.LastFedAt, &crab.LastCheckedAt,
+		}
+	})
+	if err != nil {
+		return err
+	}
+	return db.Raw(`
+		SELECT issue.* FROM crabs AS crab JOIN issues AS issue USING (farm_id, lineage_id)
+		WHERE ? AND crab.state = 'active' AND issue.resolved_at IS NULL
+		ORDER BY issue.opened_at, issue.id`, filter).Scan(&snapshot.OpenIssues).Error
+}
+
+// sortBoxes orders boxes by row and position. An ORDER BY would delay the query's first row.
+func sortBoxes(boxes []domain.Box, rows []domain.Row) {
+	sortIndexesByRowID := make(map[uuid.UUID]int, len(rows))
+	for _, row := range rows {
+		sortIndexesByRowID[row.ID] = row.SortIndex
+	}
+	slices.SortFunc(boxes, func(a, b domain.Box) int {
+		if a.RowID == b.RowID {
+			return cmp.Compare(a.Position, b.Position)
+		}
+		return cmp.Compare(sortIndexesByRowID[a.RowID], sortIndexesByRowID[b.RowID])
+	})
+}
+
+// scanRecords reads each row of query into the fields that listFields returns, in column order.
+// On thousands of rows it is faster than GORM's Scan, which sets every field by reflection.
+func scanRecords[T any](query *gorm.DB, listFields func(*T) []any) ([]T, error) {
+	rows, err := query.Rows()
+	if err != nil {
+		return nil, err
+	}
+	defer rows.Close()
+
+	var records []T
+	var record T
+	fields := listFields(&record)
+	for rows.Next() {
+		if err := rows.Scan(fields...); err != nil {
+			return nil, err
+		}
+		records = append(records, record)
+	}
+	return records, rows.Err()
+}
