@@ -1,5 +1,7 @@
 import { networkInterfaces } from 'node:os';
 
+import { toString as renderQrCode } from 'qrcode';
+
 import type { MailMessage } from '../backend/mailInbox';
 import { DEMO_LOGINS } from '../demo/demoLogins';
 
@@ -10,13 +12,15 @@ function findLanAddress(): string {
   return address?.address ?? 'localhost';
 }
 
-export function printSummary(apiPort: number, expoPort: number) {
+export async function printSummary(apiPort: number, expoPort: number) {
   const { owner, worker } = DEMO_LOGINS;
+  const phoneUrl = `exp://${findLanAddress()}:${expoPort}`;
   console.log(`
+${await renderQrCode(phoneUrl, { type: 'terminal', small: true })}
 Brackish is running. Ctrl-C stops it.
 
   Browser   http://localhost:${expoPort}
-  Phone     exp://${findLanAddress()}:${expoPort} in Expo Go, on the same network
+  Phone     ${phoneUrl} (the QR code above), in Expo Go on the same network
   API       http://localhost:${apiPort}
   Owner     ${owner.email} / ${owner.password}
   Worker    ${worker.email} / ${worker.password}

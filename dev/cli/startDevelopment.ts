@@ -31,7 +31,7 @@ const stopCallbacks: (() => Promise<void>)[] = [];
 function startExpo(expoPort: number, apiPort: number) {
   return spawn(process.execPath, [EXPO_CLI_PATH, 'start', '--port', String(expoPort), 'dev'], {
     cwd: PROJECT_DIRECTORY,
-    stdio: 'inherit',
+    stdio: ['ignore', 'inherit', 'inherit'],
     env: { ...EXPO_ENVIRONMENT, ...process.env, EXPO_PUBLIC_API_PORT: String(apiPort) },
   });
 }
@@ -74,11 +74,11 @@ async function runDevelopment() {
   const isExpoReady = () => fetch(`http://localhost:${expoPort}/status`).catch(() => null);
   await waitUntil('Expo', async () => isStopping() || (await isExpoReady()), EXPO_START_TIMEOUT_MS);
   if (!isStopping()) {
-    printSummary(apiPort, expoPort);
+    await printSummary(apiPort, expoPort);
   }
 
   await Promise.race([interruption, childExit]);
-  // Expo reads Ctrl-C as a key and exits with code 0, so this process may get no signal.
+  // On Ctrl-C a child can exit, with code 0, before this process handles the signal.
   if (expo.exitCode !== 0 && server.child.exitCode !== 0 && !isInterrupted) {
     throw new SetupError(`${hasExited(expo) ? 'Expo' : 'The server'} stopped unexpectedly.`);
   }
