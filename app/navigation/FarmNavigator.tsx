@@ -15,6 +15,7 @@ import { RowBoxesScreen } from '@/app/screens/rows/RowBoxesScreen';
 import { RowFormScreen } from '@/app/screens/rows/RowFormScreen';
 import { RowsScreen } from '@/app/screens/rows/RowsScreen';
 import { ScannerScreen } from '@/app/screens/scanner/ScannerScreen';
+import { ItemCorrectionScreen } from '@/app/screens/sync/ItemCorrectionScreen';
 import { AddReadingScreen } from '@/app/screens/water/AddReadingScreen';
 import { ReadingsScreen } from '@/app/screens/water/ReadingsScreen';
 
@@ -43,6 +44,7 @@ export const FarmNavigator = memo(function FarmNavigator() {
       <Stack.Screen name="Parameters" component={ParametersScreen} />
       <Stack.Screen name="ParameterForm" component={ParameterFormScreen} />
       <Stack.Screen name="WaterSystems" component={WaterSystemsScreen} />
+      <Stack.Screen name="ItemCorrection" component={ItemCorrectionScreen} />
       {renderAccountScreens()}
     </Stack.Navigator>
   );

@@ -1,0 +1,116 @@
+import { FormikProvider } from 'formik';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormDateField } from '@/app/forms/FormDateField';
+import { EmptyBoxPicker } from '@/app/screens/box/EmptyBoxPicker';
+import { getNumberKeyboard } from '@/app/screens/water/getNumberKeyboard';
+import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
+import { ActionBar } from '@/components/ActionBar';
+import { ActionButton } from '@/components/ActionButton';
+import { DateTimeField } from '@/components/DateTimeField';
+import { FieldFrame } from '@/components/FieldFrame';
+import { FormTextField } from '@/components/FormTextField';
+import { InlineNotice } from '@/components/InlineNotice';
+import { ListRow } from '@/components/ListRow';
+import { ScrollBody } from '@/components/ScrollBody';
+import { SelectField } from '@/components/SelectField';
+import { useFarm } from '@/context/FarmProvider';
+import { useFormatter } from '@/context/useFormatter';
+import { useNow } from '@/context/useNow';
+import { listActive } from '@/domain/farmState';
+import type { Box } from '@/types/api';
+import type { ScreenProps } from '@/types/navigation';
+
+import { describeRejection } from './describeRejection';
+import { RejectedItemCard } from './RejectedItemCard';
+import { useCorrectionForm } from './useCorrectionForm';
+
+export function ItemCorrectionScreen({ route }: ScreenProps<'ItemCorrection'>) {
+  const { t } = useTranslation();
+  const { item } = route.params;
+  const { farm, statuses, boxesById } = useFarm();
+  const { formatDateTime } = useFormatter();
+  const now = useNow();
+  const { formik, formError, submit, original, valueField } = useCorrectionForm(item);
+  const { values, errors, setFieldValue } = formik;
+  const [isPickingBox, setIsPickingBox] = useState(false);
+
+  function pickBox(box: Box) {
+    void setFieldValue('targetBoxId', box.id);
+    setIsPickingBox(false);
+  }
+
+  if (isPickingBox) {
+    const footer = (
+      <ActionBar>
+        <ActionButton
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={() => setIsPickingBox(false)}
+        />
+      </ActionBar>
+    );
+    return (
+      <StackScreenFrame title={t('sync.chooseBox')} banner={null} footer={footer}>
+        <EmptyBoxPicker onPick={pickBox} />
+      </StackScreenFrame>
+    );
+  }
+
+  const footer = (
+    <ActionBar>
+      <ActionButton
+        label={t('sync.saveCorrection')}
+        isLoading={formik.isSubmitting}
+        onPress={submit}
+      />
+    </ActionBar>
+  );
+  return (
+    <StackScreenFrame title={t('sync.correctionTitle')} banner={null} footer={footer}>
+      <ScrollBody>
+        <RejectedItemCard item={item} reason={describeRejection(item)} />
+        <FormikProvider value={formik}>
+          {original.targetBoxId && (
+            <FieldFrame label={t('sync.box')} error={errors.targetBoxId}>
+              <ListRow
+                variant="card"
+                title={boxesById.get(values.targetBoxId)?.code ?? t('common.choose')}
+                subtitle={t('sync.chooseBox')}
+                onPress={() => setIsPickingBox(true)}
+              />
+            </FieldFrame>
+          )}
+          {original.statusId && (
+            <SelectField
+              label={t('sync.status')}
+              options={listActive(statuses).map(({ id, name }) => ({ value: id, label: name }))}
+              value={values.statusId}
+              onChange={(statusId) => setFieldValue('statusId', statusId)}
+            />
+          )}
+          {valueField && (
+            <FormTextField
+              name="value"
+              label={valueField.label}
+              unit={valueField.rules.unit}
+              keyboardType={getNumberKeyboard(valueField.rules.min < 0)}
+            />
+          )}
+          {original.date && <FormDateField name="date" label={t('sync.date')} />}
+          <DateTimeField
+            label={t('sync.time')}
+            mode="datetime"
+            timeZone={farm.timezone}
+            value={new Date(values.at)}
+            maximumDate={now}
+            text={formatDateTime(values.at)}
+            onChange={(at) => setFieldValue('at', at.toISOString())}
+          />
+        </FormikProvider>
+        {formError && <InlineNotice tone="danger" message={formError} />}
+      </ScrollBody>
+    </StackScreenFrame>
+  );
+}
