@@ -3,11 +3,13 @@ import { memo } from 'react';
 import { BoxDetailScreen } from '@/app/screens/box/BoxDetailScreen';
 import { CrabRecordScreen } from '@/app/screens/box/CrabRecordScreen';
 import { TransferScreen } from '@/app/screens/box/TransferScreen';
+import { FarmSettingsScreen } from '@/app/screens/farms/FarmSettingsScreen';
 import { IssueDetailScreen } from '@/app/screens/issues/IssueDetailScreen';
 import { IssueFormScreen } from '@/app/screens/issues/IssueFormScreen';
 import { OpenIssuesScreen } from '@/app/screens/issues/OpenIssuesScreen';
 import { LabelsScreen } from '@/app/screens/labels/LabelsScreen';
 import { BoxSearchScreen } from '@/app/screens/layout/BoxSearchScreen';
+import { MembersScreen } from '@/app/screens/members/MembersScreen';
 import { ParameterFormScreen } from '@/app/screens/parameters/ParameterFormScreen';
 import { ParametersScreen } from '@/app/screens/parameters/ParametersScreen';
 import { WaterSystemsScreen } from '@/app/screens/parameters/WaterSystemsScreen';
@@ -15,6 +17,9 @@ import { RowBoxesScreen } from '@/app/screens/rows/RowBoxesScreen';
 import { RowFormScreen } from '@/app/screens/rows/RowFormScreen';
 import { RowsScreen } from '@/app/screens/rows/RowsScreen';
 import { ScannerScreen } from '@/app/screens/scanner/ScannerScreen';
+import { StatusesScreen } from '@/app/screens/statuses/StatusesScreen';
+import { StatusFormScreen } from '@/app/screens/statuses/StatusFormScreen';
+import { SymptomsScreen } from '@/app/screens/statuses/SymptomsScreen';
 import { ItemCorrectionScreen } from '@/app/screens/sync/ItemCorrectionScreen';
 import { AddReadingScreen } from '@/app/screens/water/AddReadingScreen';
 import { ReadingsScreen } from '@/app/screens/water/ReadingsScreen';
@@ -45,6 +50,11 @@ export const FarmNavigator = memo(function FarmNavigator() {
       <Stack.Screen name="ParameterForm" component={ParameterFormScreen} />
       <Stack.Screen name="WaterSystems" component={WaterSystemsScreen} />
       <Stack.Screen name="ItemCorrection" component={ItemCorrectionScreen} />
+      <Stack.Screen name="FarmSettings" component={FarmSettingsScreen} />
+      <Stack.Screen name="Members" component={MembersScreen} />
+      <Stack.Screen name="Statuses" component={StatusesScreen} />
+      <Stack.Screen name="StatusForm" component={StatusFormScreen} />
+      <Stack.Screen name="Symptoms" component={SymptomsScreen} />
       {renderAccountScreens()}
     </Stack.Navigator>
   );

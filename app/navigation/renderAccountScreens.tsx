@@ -4,6 +4,7 @@ import { DeleteAccountScreen } from '@/app/screens/account/DeleteAccountScreen';
 import { CreateFarmScreen } from '@/app/screens/farms/CreateFarmScreen';
 import { FarmPickerScreen } from '@/app/screens/farms/FarmPickerScreen';
 import { JoinFarmScreen } from '@/app/screens/farms/JoinFarmScreen';
+import { SyncQueueScreen } from '@/app/screens/sync/SyncQueueScreen';
 
 import { Stack } from './Stack';
 
@@ -17,6 +18,7 @@ export function renderAccountScreens() {
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
     </Stack.Group>
   );
 }

@@ -2,7 +2,7 @@ export const members = {
   title: 'Members',
   people: 'People',
   you: '{{name}} (you)',
-  joinedOn: 'Joined {{date}}',
+  joinedAt: 'Joined: {{time}}',
   invites: 'Invite codes',
   noInvites: 'No code is waiting to be used. Each worker needs their own.',
   invite: 'Invite a worker',

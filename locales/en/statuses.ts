@@ -19,7 +19,8 @@ export const statuses = {
   name: 'Name',
   colour: 'Colour',
   countsAlive: 'Counts as alive',
-  countsAliveHelp: 'When off, the crab stays in its box but is left out of live counts and feeding.',
+  countsAliveHelp:
+    'When off, the crab stays in its box but is left out of live counts and feeding.',
   hasTimeLimit: 'Time limit',
   hasTimeLimitHelp: 'Today lists the crabs that are near or past it.',
   timeLimitAmount: 'Length of the limit',
@@ -45,6 +46,7 @@ export const statuses = {
     intro: 'Workers pick from this list when they add an issue. They can also type their own.',
     emptyTitle: 'No symptoms listed',
     add: 'Add symptom',
+    newTitle: 'New symptom',
     editTitle: 'Rename symptom',
     name: 'Symptom',
     remove: 'Remove {{name}}',

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { SettingsRow } from '@/app/screens/settings/SettingsRow';
+import { SettingsSection } from '@/app/screens/settings/SettingsSection';
+import { QueryState } from '@/app/shell/QueryState';
+import { AppText } from '@/components/AppText';
+import { useFormatter } from '@/context/useFormatter';
+import { useInvites } from '@/context/useMembers';
+import type { Invite } from '@/types/api';
+
+type Props = { onPressInvite(invite: Invite): void };
+
+export function InviteList({ onPressInvite }: Props) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatter();
+  const query = useInvites();
+  const invites = query.data;
+
+  return (
+    <SettingsSection title={t('members.invites')}>
+      {/* The member list above already marks a stale copy. */}
+      {!invites && <QueryState query={query} hasData={false} />}
+      {invites?.length === 0 && <AppText color="textSecondary">{t('members.noInvites')}</AppText>}
+      {invites?.map((invite) => (
+        <SettingsRow
+          key={invite.code}
+          icon="ticket-confirmation-outline"
+          title={invite.code}
+          subtitle={t('members.validUntil', { time: formatDateTime(invite.expiresAt) })}
+          onPress={() => onPressInvite(invite)}
+        />
+      ))}
+    </SettingsSection>
+  );
+}

@@ -1,0 +1,33 @@
+import { toFarmDate } from '@/domain/farmTime';
+import type { FarmUpdate } from '@/types/api';
+
+import { useFarm } from './FarmProvider';
+import { useServices } from './ServicesProvider';
+import { useSession } from './SessionProvider';
+import { useFarmWrite } from './useFarmWrite';
+
+export function useFarmSettings() {
+  const { device, clock } = useServices();
+  const session = useSession();
+  const writeFarm = useFarmWrite();
+  const { farm } = useFarm();
+  const path = { farmId: farm.id };
+
+  return {
+    updateFarm: (body: FarmUpdate) =>
+      writeFarm((api) => api.patch('/farms/{farmId}', { path, body })),
+
+    async exportFarm() {
+      // Pending items belong in the export.
+      await session.syncNow();
+      const request = await session.api.buildDownloadRequest('/farms/{farmId}/export', { path });
+      const fileName = `${farm.name} ${toFarmDate(clock.getNow(), farm.timezone)}.zip`;
+      await device.sharing.shareDownload(request, fileName, 'application/zip');
+    },
+
+    deleteFarm: (name: string) =>
+      session.departFarm(farm.id, () =>
+        session.api.post('/farms/{farmId}/deletion', { path, body: { name } }),
+      ),
+  };
+}
