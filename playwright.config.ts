@@ -1,6 +1,22 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './test/e2e/support/findChromium';
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    EXECUTABLE_NAMES.flatMap((name) =>
+      directories.map((directory) => path.join(directory, name)),
+    ).find((candidate) => existsSync(candidate));
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH to its executable');
+  }
+  return executablePath;
+}
 
 export default defineConfig({
   testDir: 'test/e2e',
