@@ -7,6 +7,8 @@ import { MIN_TOUCH_SIZE, spacing, type ColorToken } from './theme';
 
 /** The width of a tabular digit at normal text size, rounded up. */
 const CHARACTER_WIDTH = 9;
+/** The mean width of a letter of the smaller header text, rounded up. */
+const TITLE_CHARACTER_WIDTH = 7.5;
 const MAX_COLUMN_WIDTH = 126;
 
 export type TableColumn<Row> = {
@@ -32,11 +34,9 @@ function describeRow<Row>(columns: readonly TableColumn<Row>[], row: Row): strin
 
 /** Sizes a column by its longest text, so that no figure breaks across lines. */
 function estimateColumnWidth<Row>(column: TableColumn<Row>, rows: readonly Row[]): number {
-  const texts = [...column.title.split(' '), ...rows.map((row) => column.getText(row))];
-  return Math.min(
-    MAX_COLUMN_WIDTH,
-    Math.max(...texts.map((text) => text.length)) * CHARACTER_WIDTH,
-  );
+  const titleWidths = column.title.split(' ').map((word) => word.length * TITLE_CHARACTER_WIDTH);
+  const cellWidths = rows.map((row) => column.getText(row).length * CHARACTER_WIDTH);
+  return Math.min(MAX_COLUMN_WIDTH, Math.max(...titleWidths, ...cellWidths));
 }
 
 export function RuledTable<Row>({ columns, rows, getRowKey, onPressRow }: RuledTableProps<Row>) {

@@ -20,6 +20,7 @@ export const reports = {
     '{{count}} entries on this phone have not been sent, so they are not in these figures.',
   export: {
     button: 'Export CSV',
+    shortButton: 'CSV',
     table: 'This table',
     tableDescription: 'Min, max, mean and counts, line by line',
     tableFileName: '{{parameter}} {{system}} report {{period}}',

@@ -42,7 +42,7 @@ export function ParameterEditor({ parameter, onSaved }: Props) {
       <StackScreenFrame
         title={t(parameter ? 'parameters.edit' : 'parameters.add')}
         subtitle={parameter?.name}
-        footer={<SaveBar label={t('parameters.save')} error={formError} onPress={submit} />}
+        footer={<SaveBar label={t('parameters.save')} form={{ formik, formError, submit }} />}
       >
         <ScrollBody>
           <OwnerSettingNotice />

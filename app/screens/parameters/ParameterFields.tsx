@@ -72,7 +72,11 @@ export function ParameterFields({ isUnitFixed }: { isUnitFixed: boolean }) {
         onChange={(type) => void setFieldValue('parameterType', type)}
       />
 
-      <SectionHeader title={t('parameters.sections.target')} trailingText={t('common.optional')} />
+      <SectionHeader
+        style={styles.sectionHeader}
+        title={t('parameters.sections.target')}
+        trailingText={t('common.optional')}
+      />
       <View style={styles.fieldPair}>
         {renderLimitField('targetLow')}
         {renderLimitField('targetHigh')}
@@ -86,7 +90,7 @@ export function ParameterFields({ isUnitFixed }: { isUnitFixed: boolean }) {
       />
       <BandPreview targets={parseTargets(values)} />
 
-      <SectionHeader title={t('parameters.sections.input')} />
+      <SectionHeader style={styles.sectionHeader} title={t('parameters.sections.input')} />
       <View style={styles.fieldPair}>
         {renderLimitField('validMin')}
         {renderLimitField('validMax')}
@@ -98,7 +102,11 @@ export function ParameterFields({ isUnitFixed }: { isUnitFixed: boolean }) {
         options={DECIMAL_OPTIONS}
       />
 
-      <SectionHeader title={t('parameters.sections.advice')} trailingText={t('common.optional')} />
+      <SectionHeader
+        style={styles.sectionHeader}
+        title={t('parameters.sections.advice')}
+        trailingText={t('common.optional')}
+      />
       <FormTextField name="adviceLow" label={t('parameters.fields.adviceLow')} multiline />
       <FormTextField
         name="adviceHigh"
@@ -111,6 +119,7 @@ export function ParameterFields({ isUnitFixed }: { isUnitFixed: boolean }) {
 }
 
 const styles = StyleSheet.create({
+  sectionHeader: { marginTop: spacing.md },
   fieldPair: { flexDirection: 'row', gap: spacing.sm },
   pairedField: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { buildRequiredTextSchema } from '@/app/forms/fieldSchemas';
+import { SubmitButton } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useFeedback } from '@/app/hooks/useFeedback';
 import { OwnerSettingNotice } from '@/app/shell/OwnerSettingNotice';
@@ -13,7 +14,6 @@ import { ActionButton } from '@/components/ActionButton';
 import { ActionSheet } from '@/components/ActionSheet';
 import { AppText } from '@/components/AppText';
 import { FormTextField } from '@/components/FormTextField';
-import { InlineNotice } from '@/components/InlineNotice';
 import { ScrollBody } from '@/components/ScrollBody';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
@@ -103,8 +103,7 @@ export function WaterSystemsScreen() {
             returnKeyType="done"
             onSubmitEditing={submit}
           />
-          {!!formError && <InlineNotice tone="danger" message={formError} />}
-          <ActionButton label={t('common.save')} isLoading={formik.isSubmitting} onPress={submit} />
+          <SubmitButton label={t('common.save')} form={{ formik, formError, submit }} />
         </ActionSheet>
       </FormikProvider>
     </StackScreenFrame>

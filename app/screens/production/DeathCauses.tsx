@@ -15,7 +15,7 @@ export function DeathCauses({ causes, totalCount }: Props) {
 
   return (
     <>
-      <SectionHeader title={t('production.causesTitle')} />
+      <SectionHeader style={styles.header} title={t('production.causesTitle')} />
       {causes.map(({ cause, diedCount }) => {
         const name = cause || t('production.noCause');
         return (
@@ -37,6 +37,7 @@ export function DeathCauses({ causes, totalCount }: Props) {
 }
 
 const styles = StyleSheet.create({
+  header: { marginTop: spacing.lg },
   cause: { gap: spacing.xs, paddingBottom: spacing.xs },
   line: { flexDirection: 'row', gap: spacing.sm },
   name: { flex: 1 },

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ActionSheet } from '@/components/ActionSheet';
 import { AppText } from '@/components/AppText';
 import { RuledTable } from '@/components/RuledTable';
 import { SectionHeader } from '@/components/SectionHeader';
+import { spacing } from '@/components/theme';
 import { findById } from '@/domain/farmState';
 import type { ProductionFigures } from '@/types/api';
 
@@ -25,7 +27,7 @@ export function GroupTable({ kind, groups, periodTitle }: Props) {
 
   return (
     <>
-      <SectionHeader title={t(`production.groupTitles.${kind}`)} />
+      <SectionHeader style={styles.header} title={t(`production.groupTitles.${kind}`)} />
       <RuledTable<Group>
         columns={[
           { title: t(`production.groupColumns.${kind}`), getText: (group) => group.name },
@@ -56,3 +58,7 @@ export function GroupTable({ kind, groups, periodTitle }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { marginTop: spacing.lg },
+});

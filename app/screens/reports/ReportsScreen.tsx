@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,6 +27,8 @@ export function ReportsScreen() {
   const { farm, parameters } = useFarm();
   const today = toFarmDate(useNow(), farm.timezone);
   const refreshProps = usePullToRefresh();
+  // A mounted report reloads on every change to the farm, so a hidden tab mounts none.
+  const isFocused = useIsFocused();
   const [kind, setKind] = useState<(typeof REPORT_KINDS)[number]>('water');
   // Only the user's choices are stored, so that the default date follows midnight.
   const [choices, setChoices] = useState<Partial<WaterSelection>>({});
@@ -72,12 +75,13 @@ export function ReportsScreen() {
             <ProductionExportButton selection={productionSelection} />
           )}
         </View>
-        {kind === 'water' ? (
+        {isFocused && kind === 'water' && (
           <>
             <WaterFilters selection={waterSelection} onChange={changeSelection} />
             <WaterReportView selection={waterSelection} onOpenPeriod={openPeriod} />
           </>
-        ) : (
+        )}
+        {isFocused && kind === 'production' && (
           <ProductionReportView selection={productionSelection} onChange={changeSelection} />
         )}
       </ScrollBody>

@@ -60,13 +60,17 @@ export function WaterChart({ parameter, period, buckets }: Props) {
     return buckets[dataIndex]?.outOfRangeCount ? (
       <Circle cx={x} cy={y} r={4.5} fill={colors.dangerVivid} stroke={colors.background} />
     ) : (
-      <Circle cx={x} cy={y} r={2.5} fill={colors.accent} />
+      <Circle cx={x} cy={y} r={period === 'month' ? 2.5 : 3.5} fill={colors.accent} />
     );
   }
 
   return (
     <View>
-      <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View
+        testID="water-chart"
+        style={styles.chart}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
         {width > 0 && (
           <LineChart
             accessibilityLabel={t('reports.chartLabel', { name: parameter.name })}
@@ -86,7 +90,7 @@ export function WaterChart({ parameter, period, buckets }: Props) {
             formatXLabel={(label) => formatBucket(period, String(label))}
             formatYLabel={(value) => formatNumber(value, parameter.decimals)}
             labelStrategy="skip"
-            labelMinGap={FONT_SIZE}
+            labelMinGap={2 * FONT_SIZE}
             showHorizontalGridLines
             legend={false}
             renderDot={renderDot}

@@ -49,7 +49,6 @@ export function WaterTable({ period, buckets, decimalCount, onOpenPeriod }: Prop
           title: t('reports.outOfRange'),
           getText: (bucket) => formatCount(bucket, bucket.outOfRangeCount),
           getColor: (bucket) => (bucket.outOfRangeCount > 0 ? 'danger' : undefined),
-          flex: 3,
         },
       ]}
       rows={buckets}

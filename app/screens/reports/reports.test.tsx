@@ -35,6 +35,29 @@ it('shows a dash for each figure of an empty bucket', async () => {
   expect(screen.getByLabelText(expected)).toBeOnTheScreen();
 });
 
+it('draws the chart once its width is known', async () => {
+  await openReports();
+
+  fireEvent(screen.getByTestId('water-chart'), 'layout', {
+    nativeEvent: { layout: { width: 360 } },
+  });
+
+  expect(screen.getByLabelText(/^Chart of Salinity/)).toBeOnTheScreen();
+});
+
+it('does not reload the report while its tab is hidden', async () => {
+  const { api, session } = await openReports();
+  await navigateTo('Tabs', { screen: 'Water' });
+  const expected = api.listRequests('/reports').length;
+
+  await act(async () => {
+    api.updateSnapshot({});
+    await session.syncNow();
+  });
+
+  expect(api.listRequests('/reports')).toHaveLength(expected);
+});
+
 it('requests the day of a tapped line', async () => {
   const { api } = await openReports();
 

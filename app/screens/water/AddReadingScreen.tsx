@@ -70,8 +70,7 @@ export function AddReadingScreen({ route, navigation }: ScreenProps<'AddReading'
           parameters.length > 0 && (
             <SaveBar
               label={t('water.form.save')}
-              error={lacksValue ? t('water.form.noValue') : formError}
-              onPress={submit}
+              form={{ formik, submit, formError: lacksValue ? t('water.form.noValue') : formError }}
             />
           )
         }

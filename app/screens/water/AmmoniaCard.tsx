@@ -53,12 +53,10 @@ export function AmmoniaCard({ systemState, explainsAbsence }: Props) {
           <View key={parameter.id} accessible style={styles.input}>
             <AppText variant="caption" color="text" style={styles.name}>
               {parameter.name}
+              <AppText variant="small">{` · ${formatDateTime(reading.at)}`}</AppText>
             </AppText>
             <AppText variant="caption" color="text" weight="semibold">
               {formatReading(reading.value, parameter)}
-            </AppText>
-            <AppText variant="small" tabular>
-              {formatDateTime(reading.at)}
             </AppText>
           </View>
         ))}
@@ -75,6 +73,6 @@ export function AmmoniaCard({ systemState, explainsAbsence }: Props) {
 }
 
 const styles = StyleSheet.create({
-  input: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  name: { flexGrow: 1, flexShrink: 1 },
+  input: { flexDirection: 'row', gap: spacing.sm },
+  name: { flex: 1 },
 });

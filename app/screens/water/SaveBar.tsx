@@ -1,30 +1,21 @@
-import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { ActionBar } from '@/components/ActionBar';
-import { ActionButton } from '@/components/ActionButton';
-import { InlineNotice } from '@/components/InlineNotice';
-import { spacing } from '@/components/theme';
+import { SubmitBar } from '@/app/forms/SubmitBar';
 
-type Props = { label: string; error?: string; onPress: () => void };
+type Props = {
+  label: string;
+  /** The result of `useForm`. */
+  form: {
+    formik: { submitCount: number; isValid: boolean; isSubmitting: boolean };
+    formError?: string;
+    submit(): void;
+  };
+};
 
-/** The footer of a long form. It reports a refused save, as the field may be scrolled away. */
-export function SaveBar({ label, error, onPress }: Props) {
+/** The footer of a long form. It also reports field errors, which may be scrolled out of view. */
+export function SaveBar({ label, form }: Props) {
   const { t } = useTranslation();
-  const { submitCount, isValid, isSubmitting } = useFormikContext();
-  const message = submitCount > 0 && !isValid ? t('water.checkFields') : error;
-
-  return (
-    <ActionBar>
-      <View style={styles.column}>
-        {!!message && <InlineNotice tone="danger" message={message} />}
-        <ActionButton label={label} isLoading={isSubmitting} onPress={onPress} />
-      </View>
-    </ActionBar>
-  );
+  const { submitCount, isValid } = form.formik;
+  const formError = submitCount > 0 && !isValid ? t('water.checkFields') : form.formError;
+  return <SubmitBar label={label} form={{ ...form, formError }} />;
 }
-
-const styles = StyleSheet.create({
-  column: { gap: spacing.sm },
-});

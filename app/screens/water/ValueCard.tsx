@@ -38,7 +38,7 @@ export function ValueCard(props: Props) {
     >
       <View>
         <View style={styles.line}>
-          <AppText variant="bodyLarge" weight="semibold" color="heading" style={styles.flexible}>
+          <AppText variant="bodyLarge" weight="semibold" color="heading" style={styles.title}>
             {title}
           </AppText>
           {band && <BandBadge band={band} />}
@@ -69,6 +69,7 @@ export function ValueCardSection({ children }: { children: ReactNode }) {
 const useStyles = makeStyles(({ colors }) => ({
   card: { paddingVertical: spacing.md },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { flexGrow: 1, flexBasis: 100 },
   flexible: { flexGrow: 1, flexShrink: 1 },
   section: {
     gap: spacing.sm,
