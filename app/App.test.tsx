@@ -1,6 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { renderApp, renderSignedOutApp } from '@/test/helpers/renderApp';
+import { createFakeApi } from '@/test/fakeApi/createFakeApi';
+import { draftReading } from '@/test/helpers/drafts';
+import { navigateTo, renderApp, renderSignedOutApp } from '@/test/helpers/renderApp';
+import { createTestServices } from '@/test/helpers/startPhone';
+import { createStubDevice } from '@/test/stubs/createStubDevice';
+
+import { App } from './App';
+
+afterEach(() => jest.restoreAllMocks());
 
 it('starts at the sign-in screen on a new phone', async () => {
   await renderSignedOutApp();
@@ -13,4 +21,30 @@ it('starts in the cached farm without a connection', async () => {
 
   expect(screen.getByText('North Shed')).toBeOnTheScreen();
   expect(screen.getByText('Offline')).toBeOnTheScreen();
+});
+
+it('offers another start when the database cannot be opened', async () => {
+  const device = createStubDevice();
+  const openDatabase = jest.fn(device.openDatabase).mockRejectedValue(new Error('disk I/O error'));
+  render(<App services={createTestServices(createFakeApi(), { ...device, openDatabase })} />);
+  await screen.findByText('Brackish could not start');
+
+  openDatabase.mockImplementation(device.openDatabase);
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+});
+
+it('recovers from a render error with the queue intact', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const { device, session } = await renderApp({ isOnline: false });
+  await act(() => session.saveItems([draftReading(8)]));
+  device.camera.Preview = () => {
+    throw new Error('render failure');
+  };
+
+  await navigateTo('Scanner');
+  fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText('Offline · 1 pending item')).toBeOnTheScreen();
 });

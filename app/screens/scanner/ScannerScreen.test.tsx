@@ -1,0 +1,126 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { navigationRef } from '@/app/navigation/navigationRef';
+import { buildBoxPayload } from '@/domain/boxPayload';
+import { createFakeApi } from '@/test/fakeApi/createFakeApi';
+import { buildBox, buildCrab, buildSnapshot, FARM_ID } from '@/test/helpers/builders';
+import { navigateTo, renderApp } from '@/test/helpers/renderApp';
+import { createStubDevice } from '@/test/stubs/createStubDevice';
+
+const OTHER_FARM_ID = '22222222-2222-4222-8222-222222222222';
+
+const box = buildBox('A-003', buildCrab());
+const snapshot = buildSnapshot({ boxes: [box] });
+const LABEL = buildBoxPayload(FARM_ID, box.qrToken);
+
+async function openScanner(options = {}) {
+  const app = await renderApp({ snapshot, ...options });
+  await navigateTo('Scanner');
+  const scan = (payload) => act(async () => app.device.camera.emitScan(payload));
+  return { ...app, scan };
+}
+
+function createDeviceWithPermission(state) {
+  const device = createStubDevice();
+  Object.assign(device.camera.permission, { state, stateAfterRequest: state });
+  return device;
+}
+
+const listRouteNames = () => navigationRef.getRootState().routes.map(({ name }) => name);
+
+afterEach(() => jest.restoreAllMocks());
+
+it("opens a box's status sheet without a connection", async () => {
+  const { scan } = await openScanner({ isOnline: false });
+
+  await scan(LABEL);
+
+  expect(await screen.findByText('Tap a status to save it')).toBeOnTheScreen();
+});
+
+it('opens one sheet when the camera reports a label ten times', async () => {
+  const { device } = await openScanner();
+  const { onScan } = device.camera.getProps();
+
+  for (let count = 0; count < 10; count += 1) await act(async () => onScan(LABEL));
+
+  expect(listRouteNames()).toEqual(['Tabs', 'Scanner', 'BoxDetail']);
+  expect(device.haptics.signals).toEqual(['success']);
+});
+
+it('opens the same box again on a later scan', async () => {
+  const { scan } = await openScanner();
+  await scan(LABEL);
+  await act(async () => navigationRef.goBack());
+  const laterUptimeMs = performance.now() + 5000;
+  jest.spyOn(performance, 'now').mockReturnValue(laterUptimeMs);
+
+  await scan(LABEL);
+
+  expect(listRouteNames()).toEqual(['Tabs', 'Scanner', 'BoxDetail']);
+});
+
+it('stops the camera while another screen covers it', async () => {
+  const { device, scan } = await openScanner();
+
+  await scan(LABEL);
+
+  expect(device.camera.isMounted()).toBe(false);
+});
+
+it.each([
+  ['Not a box code', 'https://example.com'],
+  ['No access', buildBoxPayload(OTHER_FARM_ID, box.qrToken)],
+  ['This box no longer exists', buildBoxPayload(FARM_ID, 'Z'.repeat(16))],
+])('says "%s" and stays on the scanner', async (message, payload) => {
+  const { scan } = await openScanner();
+
+  await scan(payload);
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(listRouteNames()).toEqual(['Tabs', 'Scanner']);
+});
+
+it('does not call an unknown box deleted while offline', async () => {
+  const { scan } = await openScanner({ isOnline: false });
+
+  await scan(buildBoxPayload(FARM_ID, 'Z'.repeat(16)));
+
+  expect(await screen.findByText(/not on your phone yet/)).toBeOnTheScreen();
+});
+
+it("switches to another of the user's farms for its label", async () => {
+  const otherBox = buildBox('B-001', buildCrab());
+  const farm = { ...snapshot.farm, id: OTHER_FARM_ID, name: 'South Shed' };
+  const api = createFakeApi([snapshot, buildSnapshot({ farm, boxes: [otherBox] })]);
+  const { scan, session } = await openScanner({ api });
+
+  await scan(buildBoxPayload(OTHER_FARM_ID, otherBox.qrToken));
+
+  expect(await screen.findByText('Tap a status to save it')).toBeOnTheScreen();
+  expect(session.farmStore.getState().state.farm.name).toBe('South Shed');
+});
+
+it('turns the torch on', async () => {
+  const { device } = await openScanner();
+
+  fireEvent.press(screen.getByLabelText('Turn the torch on'));
+
+  expect(device.camera.getProps().isTorchOn).toBe(true);
+});
+
+it('offers the box search when the camera is denied', async () => {
+  await openScanner({ device: createDeviceWithPermission('denied') });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Type a box code' }));
+
+  expect(listRouteNames()).toEqual(['Tabs', 'Scanner', 'BoxSearch']);
+});
+
+it('opens the system settings when the camera cannot be asked for again', async () => {
+  const { device } = await openScanner({ device: createDeviceWithPermission('blocked') });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+
+  expect(device.camera.permission.openSettingsCount).toBe(1);
+});
