@@ -11,6 +11,7 @@ import (
 	"net/url"
 	"os"
 	"strings"
+	"sync"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
@@ -20,31 +21,37 @@ import (
 	"brackish/server/internal/store"
 )
 
-// templateName is the migrated database that each test's database is copied from.
-var templateName = generateDatabaseName()
+// One statement empties every table, so foreign keys are checked only after all rows are gone.
+const deleteAllRows = `
+	DO $$ BEGIN EXECUTE (
+		SELECT 'WITH ' || string_agg(format('%I AS (DELETE FROM %I)', tablename || '_rows', tablename), ', ') || ' SELECT 1'
+		FROM pg_tables WHERE schemaname = current_schema() AND tablename <> 'goose_db_version');
+	END $$`
 
-// RunWithDatabase is the TestMain of a package that calls NewServer or CreateDatabase.
-func RunWithDatabase(m *testing.M) {
-	exitCode := 1
-	err := createTemplate()
-	if err == nil {
-		exitCode = m.Run()
-	}
-	if err := errors.Join(err, dropDatabase(templateName)); err != nil {
-		log.Fatalf("tests need PostgreSQL at DATABASE_URL: %v", err)
-	}
-	os.Exit(exitCode)
+const listColumns = `
+	SELECT string_agg(relname || '.' || attname, ' ' ORDER BY relname, attname)
+	FROM pg_class c JOIN pg_attribute ON attrelid = c.oid WHERE relnamespace = current_schema()::regnamespace`
+
+// databases are reused by later tests, since DROP DATABASE waits for a checkpoint.
+var databases struct {
+	mutex        sync.Mutex
+	createdNames []string
+	idleNames    []string
 }
 
-// CreateDatabase returns the URL of a new migrated database, which is dropped after the test.
-func CreateDatabase(t testing.TB) string {
-	t.Helper()
-	name := generateDatabaseName()
-	require.NoError(t, ExecuteAsAdmin("CREATE DATABASE "+name+" TEMPLATE "+templateName))
-	t.Cleanup(func() { require.NoError(t, dropDatabase(name)) })
-	databaseURL, err := buildDatabaseURL(name)
-	require.NoError(t, err)
-	return databaseURL
+// RunWithDatabase is the TestMain of a package that calls NewServer. It drops the tests' databases.
+func RunWithDatabase(m *testing.M) {
+	if err := ExecuteAsAdmin("SELECT 1"); err != nil {
+		log.Fatalf("tests need PostgreSQL at DATABASE_URL: %v", err)
+	}
+	exitCode := m.Run()
+	for _, name := range databases.createdNames {
+		if err := ExecuteAsAdmin("DROP DATABASE IF EXISTS " + name + " WITH (FORCE)"); err != nil {
+			log.Printf("drop database %s: %v", name, err)
+			exitCode = 1
+		}
+	}
+	os.Exit(exitCode)
 }
 
 // ExecuteAsAdmin runs statement on a connection outside every test's database.
@@ -58,31 +65,75 @@ func ExecuteAsAdmin(statement string) error {
 	if err != nil {
 		return err
 	}
+	defer connection.Close(ctx)
 	_, err = connection.Exec(ctx, statement)
-	return errors.Join(err, connection.Close(ctx))
+	return err
 }
 
-func createTemplate() error {
-	if err := ExecuteAsAdmin("CREATE DATABASE " + templateName); err != nil {
-		return err
+// acquireDatabase returns the URL of an empty, migrated database that only this test uses.
+func acquireDatabase(t testing.TB) string {
+	t.Helper()
+	name, isNew := takeDatabaseName()
+	databaseURL, err := buildDatabaseURL(name)
+	require.NoError(t, err)
+	if isNew {
+		require.NoError(t, createDatabase(name, databaseURL))
 	}
-	templateURL, err := buildDatabaseURL(templateName)
+	ctx := context.Background()
+	connection, err := pgx.Connect(ctx, databaseURL)
+	require.NoError(t, err)
+	defer connection.Close(ctx)
+	var migratedColumns string
+	require.NoError(t, connection.QueryRow(ctx, listColumns).Scan(&migratedColumns))
+	t.Cleanup(func() { require.NoError(t, releaseDatabase(name, databaseURL, migratedColumns)) })
+	return databaseURL
+}
+
+// releaseDatabase empties a database and offers it to later tests, unless its tables were altered.
+func releaseDatabase(name, databaseURL, migratedColumns string) error {
+	ctx := context.Background()
+	connection, err := pgx.Connect(ctx, databaseURL)
 	if err != nil {
 		return err
 	}
-	database, err := store.Open(templateURL, domain.SystemClock{})
+	defer connection.Close(ctx)
+	var columns string
+	if err := connection.QueryRow(ctx, listColumns).Scan(&columns); err != nil || columns != migratedColumns {
+		return err
+	}
+	if _, err := connection.Exec(ctx, deleteAllRows); err != nil {
+		return err
+	}
+	databases.mutex.Lock()
+	defer databases.mutex.Unlock()
+	databases.idleNames = append(databases.idleNames, name)
+	return nil
+}
+
+func takeDatabaseName() (name string, isNew bool) {
+	databases.mutex.Lock()
+	defer databases.mutex.Unlock()
+	if len(databases.idleNames) > 0 {
+		name, databases.idleNames = databases.idleNames[0], databases.idleNames[1:]
+		return name, false
+	}
+	name = "brackish_test_" + strings.ToLower(rand.Text())
+	databases.createdNames = append(databases.createdNames, name)
+	return name, true
+}
+
+func createDatabase(name, databaseURL string) error {
+	if err := ExecuteAsAdmin("CREATE DATABASE " + name); err != nil {
+		return err
+	}
+	if err := ExecuteAsAdmin("ALTER DATABASE " + name + " SET synchronous_commit = off"); err != nil {
+		return err
+	}
+	database, err := store.Open(databaseURL, domain.SystemClock{})
 	if err != nil {
 		return err
 	}
 	return errors.Join(database.Migrate(context.Background()), database.Close())
-}
-
-func dropDatabase(name string) error {
-	return ExecuteAsAdmin("DROP DATABASE IF EXISTS " + name + " WITH (FORCE)")
-}
-
-func generateDatabaseName() string {
-	return "brackish_test_" + strings.ToLower(rand.Text())
 }
 
 func buildDatabaseURL(name string) (string, error) {

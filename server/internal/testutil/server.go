@@ -45,7 +45,7 @@ type Server struct {
 func NewServer(t testing.TB) *Server {
 	t.Helper()
 	return startServer(Server{
-		DatabaseURL:  CreateDatabase(t),
+		DatabaseURL:  acquireDatabase(t),
 		Clock:        &FakeClock{now: StartTime},
 		Mailer:       &FakeMailer{},
 		t:            t,
