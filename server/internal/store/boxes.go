@@ -37,7 +37,7 @@ func (s *Store) MoveBoxes(ctx context.Context, farmID, rowID uuid.UUID, boxIDs [
 			UPDATE boxes SET row_id = ?, position = ? + moved.ordinality, revision = ?
 			FROM unnest(?::uuid[]) WITH ORDINALITY AS moved (id)
 			WHERE boxes.farm_id = ? AND boxes.id = moved.id`,
-			rowID, lastPosition, tx.Revision, toArray(domain.RemoveRepeatedIDs(boxIDs)), farmID).Error
+			rowID, lastPosition, tx.Revision, toIDArray(domain.RemoveRepeatedIDs(boxIDs)), farmID).Error
 	})
 	return err
 }
@@ -56,7 +56,7 @@ func (s *Store) DeleteBoxes(ctx context.Context, farmID uuid.UUID, boxIDs []uuid
 			return domain.RejectField("boxIds", domain.FieldBoxOccupied, "boxIds %s has an active crab", occupiedIDs[0])
 		}
 		return tx.Exec("UPDATE boxes SET deleted_at = ?, revision = ? WHERE farm_id = ? AND id = ANY(?)",
-			tx.Now, tx.Revision, farmID, toArray(boxIDs)).Error
+			tx.Now, tx.Revision, farmID, toIDArray(boxIDs)).Error
 	})
 	return err
 }
@@ -116,5 +116,5 @@ func stampBoxes(tx *farmTx, boxIDs []uuid.UUID) error {
 	if len(boxIDs) == 0 {
 		return nil
 	}
-	return tx.Exec("UPDATE boxes SET revision = ? WHERE farm_id = ? AND id = ANY(?)", tx.Revision, tx.FarmID, toArray(boxIDs)).Error
+	return tx.Exec("UPDATE boxes SET revision = ? WHERE farm_id = ? AND id = ANY(?)", tx.Revision, tx.FarmID, toIDArray(boxIDs)).Error
 }

@@ -110,7 +110,7 @@ func findByIDs[T any](tx *farmTx, ids []uuid.UUID, query string) ([]T, error) {
 		return nil, nil
 	}
 	var records []T
-	err := tx.Raw(query, tx.FarmID, toArray(ids)).Scan(&records).Error
+	err := tx.Raw(query, tx.FarmID, toIDArray(ids)).Scan(&records).Error
 	return records, err
 }
 

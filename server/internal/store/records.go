@@ -2,6 +2,7 @@ package store
 
 import (
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -30,5 +31,14 @@ func reorderRecords(tx *farmTx, table string, sortedRecords *gorm.DB, requestedI
 		UPDATE ? AS record SET sort_index = sorted.ordinality - 1
 		FROM unnest(?::uuid[]) WITH ORDINALITY AS sorted (id)
 		WHERE record.farm_id = ? AND record.id = sorted.id`,
-		clause.Table{Name: table}, toArray(ids), tx.FarmID).Error
+		clause.Table{Name: table}, toIDArray(ids), tx.FarmID).Error
+}
+
+// toIDArray is toArray for ids. pgx would format each uuid.UUID as text and parse it again.
+func toIDArray(ids []uuid.UUID) pgtype.Array[pgtype.UUID] {
+	elements := make([]pgtype.UUID, len(ids))
+	for index, id := range ids {
+		elements[index] = pgtype.UUID{Bytes: id, Valid: true}
+	}
+	return toArray(elements)
 }

@@ -11,11 +11,17 @@ import (
 	"brackish/server/internal/domain"
 )
 
+// These queries have no joins. Until PostgreSQL has statistics on a new farm, it would run a join
+// as a nested loop that reads the whole farm for each row.
+
 func loadAllBoxes(db *gorm.DB, farmID uuid.UUID, snapshot *domain.Snapshot) error {
 	if err := loadBoxes(db, gorm.Expr("farm_id = ? AND deleted_at IS NULL", farmID), snapshot); err != nil {
 		return err
 	}
-	return loadActiveCrabs(db, gorm.Expr("crab.farm_id = ?", farmID), snapshot)
+	if err := loadActiveCrabs(db, gorm.Expr("farm_id = ?", farmID), snapshot); err != nil {
+		return err
+	}
+	return loadOpenIssues(db, farmID, snapshot)
 }
 
 func loadChangedBoxes(db *gorm.DB, farmID uuid.UUID, sinceRevision int64, snapshot *domain.Snapshot) error {
@@ -27,7 +33,10 @@ func loadChangedBoxes(db *gorm.DB, farmID uuid.UUID, sinceRevision int64, snapsh
 	for index, box := range snapshot.Boxes {
 		boxIDs[index] = box.ID
 	}
-	return loadActiveCrabs(db, gorm.Expr("crab.farm_id = ? AND crab.box_id = ANY(?)", farmID, toArray(boxIDs)), snapshot)
+	if err := loadActiveCrabs(db, gorm.Expr("farm_id = ? AND box_id = ANY(?)", farmID, toIDArray(boxIDs)), snapshot); err != nil {
+		return err
+	}
+	return loadOpenIssues(db, farmID, snapshot)
 }
 
 func loadBoxes(db *gorm.DB, filter clause.Expr, snapshot *domain.Snapshot) (err error) {
@@ -39,25 +48,28 @@ func loadBoxes(db *gorm.DB, filter clause.Expr, snapshot *domain.Snapshot) (err 
 	return err
 }
 
-// loadActiveCrabs loads the active crabs that match filter, and their open issues.
 func loadActiveCrabs(db *gorm.DB, filter clause.Expr, snapshot *domain.Snapshot) (err error) {
 	query := db.Raw(`
 		SELECT id, lineage_id, previous_crab_id, box_id, status_id, status_at, stocked_at, sex, lot,
 			stocked_weight_decigrams, weight_decigrams, weighed_at, last_fed_at, last_checked_at
-		FROM crabs AS crab WHERE ? AND state = 'active'`, filter)
+		FROM crabs WHERE ? AND state = 'active'`, filter)
 	snapshot.Crabs, err = scanRecords(query, func(crab *domain.Crab) []any {
 		return []any{
 			&crab.ID, &crab.LineageID, &crab.PreviousCrabID, &crab.BoxID, &crab.StatusID, &crab.StatusAt, &crab.StockedAt, &crab.Sex, &crab.Lot,
 			&crab.StockedWeightDecigrams, &crab.WeightDecigrams, &crab.WeighedAt, &crab.LastFedAt, &crab.LastCheckedAt,
 		}
 	})
-	if err != nil {
-		return err
+	return err
+}
+
+// loadOpenIssues loads the open issues of snapshot.Crabs.
+func loadOpenIssues(db *gorm.DB, farmID uuid.UUID, snapshot *domain.Snapshot) error {
+	lineageIDs := make([]uuid.UUID, len(snapshot.Crabs))
+	for index, crab := range snapshot.Crabs {
+		lineageIDs[index] = crab.LineageID
 	}
-	return db.Raw(`
-		SELECT issue.* FROM crabs AS crab JOIN issues AS issue USING (farm_id, lineage_id)
-		WHERE ? AND crab.state = 'active' AND issue.resolved_at IS NULL
-		ORDER BY issue.opened_at, issue.id`, filter).Scan(&snapshot.OpenIssues).Error
+	return db.Raw("SELECT * FROM issues WHERE farm_id = ? AND lineage_id = ANY(?) AND resolved_at IS NULL ORDER BY opened_at, id",
+		farmID, toIDArray(lineageIDs)).Scan(&snapshot.OpenIssues).Error
 }
 
 // sortBoxes orders boxes by row and position. An ORDER BY would delay the query's first row.
