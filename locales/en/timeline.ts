@@ -3,6 +3,7 @@ export const timeline = {
   pending: 'Pending',
   empty: 'Nothing has been recorded here yet.',
   noMatches: 'No entries of this kind.',
+  needsConnection: 'Earlier entries need a connection. You can still record new ones.',
   showAll: 'Show all',
   showEarlier: 'Show earlier entries',
   filterTitle: 'Show in the timeline',

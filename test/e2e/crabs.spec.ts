@@ -244,10 +244,11 @@ for (const { name, boxCode, saveFirst, saveSecond, rejectedTitle, expectedWeight
     await expect.poll(() => listStoredWeights(farm)).toEqual(expectedWeights);
     await secondDevice.goOnline();
 
-    await expect(secondPage.getByText(/1 .*not saved/i).first()).toBeVisible();
+    const banner = secondPage.getByRole('button', { name: /1 .*not saved.*View/i });
+    await expect(banner).toBeVisible();
     await expect.poll(() => listTileNames(secondPage)).toEqual(await listTileNames(page));
     expect(await listStoredWeights(farm)).toEqual(expectedWeights);
-    await secondPage.getByRole('button', { name: 'View', exact: true }).first().click();
+    await banner.click();
     await expect(secondPage.getByRole('heading', { name: /Not saved/ })).toBeVisible();
     await expect(secondPage.getByText(rejectedTitle)).toBeVisible();
   });

@@ -38,6 +38,7 @@ function BoxDetail({ box, params }: BoxDetailProps) {
   const row = findById(useFarm().rows, box.rowId);
   const sheet = useBoxSheet(box, params);
   const { crab } = box;
+  const waterRow = !!row?.waterSystemId && <BoxWaterRow systemId={row.waterSystemId} />;
 
   const actions = (
     <>
@@ -76,11 +77,15 @@ function BoxDetail({ box, params }: BoxDetailProps) {
     >
       <TimelineList boxId={box.id} crabId={crab?.id}>
         {crab ? (
-          <CurrentCrabSection boxId={box.id} crab={crab} onLogActivity={sheet.open} />
+          <CurrentCrabSection boxId={box.id} crab={crab} onLogActivity={sheet.open}>
+            {waterRow}
+          </CurrentCrabSection>
         ) : (
-          <EmptyBoxCard />
+          <>
+            <EmptyBoxCard />
+            {waterRow}
+          </>
         )}
-        {!!row?.waterSystemId && <BoxWaterRow systemId={row.waterSystemId} />}
       </TimelineList>
       <BoxSheets box={box} sheet={sheet} />
     </StackScreenFrame>

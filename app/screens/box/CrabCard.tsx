@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ColorDot } from '@/components/ColorDot';
@@ -9,6 +9,11 @@ import { spacing } from '@/components/theme';
 import { useFormatter } from '@/context/useFormatter';
 import { countDaysBetween } from '@/domain/farmTime';
 import type { CrabSummary } from '@/types/api';
+
+/** The window width, at the default text size, at which the four figures fit on one line. */
+const ONE_LINE_WIDTH = 375;
+/** Within this many days, the day count beside the stocking date makes its year plain. */
+const RECENT_DAY_COUNT = 300;
 
 type Props = {
   crab: Pick<
@@ -24,10 +29,16 @@ type Props = {
 /** A crab's status or outcome, with its figures. */
 export function CrabCard({ crab, title, caption, color, onPress }: Props) {
   const { t } = useTranslation();
-  const { formatDate, formatGrams, formatNumber, getToday } = useFormatter();
+  const { formatDate, formatDatePattern, formatGrams, formatNumber, getToday } = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
   const { weightG, stockedWeightG, lot, grade, cause } = crab;
   const gainG = weightG && stockedWeightG ? weightG - stockedWeightG : 0;
   const dayCount = Math.max(0, countDaysBetween(crab.stockedAt, crab.endedAt ?? getToday()));
+  const isRecent = countDaysBetween(crab.stockedAt, getToday()) <= RECENT_DAY_COUNT;
+  const stockedText = isRecent
+    ? formatDatePattern(crab.stockedAt, t('dates.dayPattern'))
+    : formatDate(crab.stockedAt);
+  const fitsOneLine = isRecent && width / fontScale >= ONE_LINE_WIDTH;
 
   const stats: Stat[] = [
     {
@@ -40,7 +51,7 @@ export function CrabCard({ crab, title, caption, color, onPress }: Props) {
       label: t('box.stats.sex'),
       value: crab.sex === 'unknown' ? t('box.noValue') : t(`box.sex.${crab.sex}`),
     },
-    { label: t('box.stats.stocked'), value: formatDate(crab.stockedAt) },
+    { label: t('box.stats.stocked'), value: stockedText },
     { label: t('box.stats.onFarm'), value: t('dates.days', { count: dayCount }) },
   ];
   const details = [
@@ -60,7 +71,7 @@ export function CrabCard({ crab, title, caption, color, onPress }: Props) {
         </View>
         {!!caption && <AppText variant="caption">{caption}</AppText>}
       </View>
-      <StatGrid variant="plain" stats={stats} />
+      <StatGrid variant="plain" stats={stats} columnCount={fitsOneLine ? undefined : 2} />
       {details.length > 0 && <AppText variant="caption">{details.join(' · ')}</AppText>}
     </OutlinedCard>
   );

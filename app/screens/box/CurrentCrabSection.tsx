@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OpenIssueRow } from '@/app/screens/issues/OpenIssueRow';
@@ -14,9 +15,15 @@ import { CrabCard } from './CrabCard';
 import { formatStatusName } from './formatStatusName';
 import { QuickActions } from './QuickActions';
 
-type Props = { boxId: string; crab: Crab; onLogActivity(type: ActivityType): void };
+type Props = {
+  boxId: string;
+  crab: Crab;
+  onLogActivity(type: ActivityType): void;
+  /** Shown between the quick actions and the open issues. */
+  children: ReactNode;
+};
 
-export function CurrentCrabSection({ boxId, crab, onLogActivity }: Props) {
+export function CurrentCrabSection({ boxId, crab, onLogActivity, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const status = findById(useFarm().statuses, crab.statusId);
@@ -36,6 +43,7 @@ export function CurrentCrabSection({ boxId, crab, onLogActivity }: Props) {
         onLogActivity={onLogActivity}
         onAddIssue={() => navigation.navigate('IssueForm', { boxId })}
       />
+      {children}
       {openIssues.length > 0 && <SectionHeader title={t('issues.openIssues')} />}
       {openIssues.map((issue) => (
         <OpenIssueRow key={issue.id} issue={issue} />

@@ -16,12 +16,13 @@ import type { EntryDescription } from './describeEntry';
 type Props = {
   description: EntryDescription;
   entry: Pick<MergedEntry, 'at' | 'byUserId' | 'byName' | 'isPending'>;
+  iconColor?: string;
   isIndented?: boolean;
   onPress?(): void;
 };
 
 /** What was done, when and by whom. */
-export function EntryRow({ description, entry, isIndented, onPress }: Props) {
+export function EntryRow({ description, entry, iconColor, isIndented, onPress }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDateTime } = useFormatter();
@@ -31,7 +32,7 @@ export function EntryRow({ description, entry, isIndented, onPress }: Props) {
 
   const content = (
     <>
-      <IconCircle icon={icon} tone={tone} />
+      <IconCircle icon={icon} tone={tone} color={iconColor} />
       <View style={styles.texts}>
         <AppText weight="semibold">{title}</AppText>
         {!!detail && <AppText>{detail}</AppText>}

@@ -72,7 +72,7 @@ export function RemovalSheet({ box, crab, isOpen, onTransfer, onClose }: Props) 
               name="weightG"
               label={t('box.fields.weight')}
               hint={optional}
-              placeholder={lastWeight && t('box.fields.lastWeight', { weight: lastWeight })}
+              helperText={lastWeight && t('box.fields.lastWeight', { weight: lastWeight })}
             />
             <FormTextField name="grade" label={t('box.removal.grade')} hint={optional} />
           </>

@@ -27,6 +27,7 @@ export function TimelineEntryRow({ line: { entry, isInRun }, linksToCrab }: Prop
     <EntryRow
       entry={entry}
       description={describeEntry(entry, (id) => formatStatusName(findById(statuses, id)))}
+      iconColor={type === 'status' ? findById(statuses, entry.statusId)?.colour : undefined}
       isIndented={isInRun}
       onPress={getPressHandler()}
     />

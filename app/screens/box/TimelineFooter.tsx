@@ -1,22 +1,33 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { QueryState } from '@/app/shell/QueryState';
+import { describeError } from '@/app/forms/describeError';
 import { ActionButton } from '@/components/ActionButton';
 import { InlineNotice } from '@/components/InlineNotice';
+import { LoadingSkeleton } from '@/components/LoadingSkeleton';
 import { spacing } from '@/components/theme';
+import { useIsOffline } from '@/context/SessionProvider';
 import type { Timeline } from '@/context/useCrabHistory';
 
 type Props = { timeline: Timeline; isFiltered: boolean; onClearFilter(): void };
 
 export function TimelineFooter({ timeline, isFiltered, onClearFilter }: Props) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const { entries, query, isLoaded } = timeline;
   const clearAction = { label: t('timeline.showAll'), onPress: onClearFilter };
 
   return (
     <View style={styles.footer}>
-      {!isLoaded && <QueryState query={query} hasData={false} />}
+      {!isLoaded && !query.error && <LoadingSkeleton rowCount={3} />}
+      {!!query.error && (
+        <InlineNotice
+          tone={isOffline ? 'neutral' : 'danger'}
+          icon={isOffline ? 'cloud-off-outline' : undefined}
+          message={isOffline ? t('timeline.needsConnection') : describeError(query.error)}
+          action={{ label: t('common.tryAgain'), onPress: query.reload }}
+        />
+      )}
       {isLoaded && entries.length === 0 && (
         <InlineNotice
           message={t(isFiltered ? 'timeline.noMatches' : 'timeline.empty')}

@@ -3,11 +3,12 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { QueryState } from '@/app/shell/QueryState';
+import { AppText } from '@/components/AppText';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SCREEN_PADDING, spacing } from '@/components/theme';
 import { useBottomInset } from '@/components/useBottomInset';
 import { useTimeline } from '@/context/useCrabHistory';
+import { useFormatter } from '@/context/useFormatter';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
 import { foldTimeline, toEntryLine, type RunLine, type TimelineLine } from '@/domain/foldTimeline';
 
@@ -26,6 +27,7 @@ type Props = {
 
 export function TimelineList({ crabId, boxId, children }: Props) {
   const { t } = useTranslation();
+  const { formatDateTime } = useFormatter();
   const paddingBottom = useBottomInset() + SCREEN_PADDING;
   const { isRefreshing, onRefresh } = usePullToRefresh();
   const [view, setView] = useState<TimelineView>({ scopeName: 'crab', filter: 'all' });
@@ -70,7 +72,11 @@ export function TimelineList({ crabId, boxId, children }: Props) {
           onPress: () => setIsFilterOpen(true),
         }}
       />
-      {timeline.isLoaded && <QueryState query={query} hasData />}
+      {!!query.staleCopyLoadedAt && (
+        <AppText variant="caption">
+          {t('shell.staleCopy', { time: formatDateTime(query.staleCopyLoadedAt) })}
+        </AppText>
+      )}
     </View>
   );
 

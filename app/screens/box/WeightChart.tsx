@@ -4,19 +4,25 @@ import { View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 
 import { InlineNotice } from '@/components/InlineNotice';
-import { fontFamilies, useColors } from '@/components/theme';
+import { useColors } from '@/components/theme';
+import { useChartTheme } from '@/components/useChartTheme';
 import { useFarm } from '@/context/FarmProvider';
 import { useFormatter } from '@/context/useFormatter';
 import { toFarmDate } from '@/domain/farmTime';
 import type { WeightPoint } from '@/types/api';
 
 const CHART_HEIGHT = 190;
+const AXIS_MARGIN = 0.04;
 
-type Props = { /** Oldest first. */ weights: WeightPoint[] };
+type Props = {
+  /** Oldest first. */
+  weights: WeightPoint[];
+};
 
 export function WeightChart({ weights }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
+  const theme = useChartTheme();
   const { timezone } = useFarm().farm;
   const { formatDate, formatGrams } = useFormatter();
   const [width, setWidth] = useState(0);
@@ -24,21 +30,9 @@ export function WeightChart({ weights }: Props) {
   const last = weights.at(-1);
   if (!first || !last || first === last) return <InlineNotice message={t('box.record.noChart')} />;
 
-  const theme = {
-    background: colors.background,
-    plotBackground: colors.background,
-    grid: colors.border,
-    axis: colors.border,
-    text: colors.text,
-    mutedText: colors.textSecondary,
-    typography: { fontFamily: fontFamilies.regular, axisLabelSize: 12 },
-    tooltip: {
-      background: colors.surface,
-      border: colors.border,
-      text: colors.text,
-      mutedText: colors.textSecondary,
-    },
-  };
+  const values = weights.map(({ weightG }) => weightG);
+  const min = Math.min(...values) * (1 - AXIS_MARGIN);
+  const max = Math.max(...values) * (1 + AXIS_MARGIN);
 
   return (
     <View
@@ -53,7 +47,7 @@ export function WeightChart({ weights }: Props) {
           width={width}
           height={CHART_HEIGHT}
           theme={theme}
-          yDomain={{ min: 'dataMin', max: 'dataMax', includeZero: false, nice: true }}
+          yDomain={{ min, max, includeZero: false, nice: true }}
           formatXLabel={(time) => formatDate(toFarmDate(time, timezone))}
           formatYLabel={formatGrams}
           showDots

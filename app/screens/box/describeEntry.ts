@@ -46,7 +46,7 @@ export function describeEntry(entry: EntryContent, getStatusName: GetStatusName)
       return describeRemoval(entry);
     case 'status': {
       const title = formatStatusTitle(entry, getStatusName);
-      return { title, note: text, icon: 'swap-horizontal', tone: 'danger' };
+      return { title, note: text, icon: 'swap-horizontal', tone: 'primary' };
     }
     case 'feeding':
     case 'moult_check':
