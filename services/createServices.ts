@@ -8,7 +8,11 @@ import { createAuthentication } from './session/createAuthentication';
 import { openWebSocket, type OpenSocket } from './sync/createLiveUpdates';
 import { createServerClock } from './sync/createServerClock';
 
-type ServiceOptions = ApiClientOptions & { device: DeviceServices; openSocket?: OpenSocket };
+type ServiceOptions = ApiClientOptions & {
+  device: DeviceServices;
+  openSocket?: OpenSocket;
+  getDeviceTimeMs?: () => number;
+};
 
 export type Services = ReturnType<typeof createServices>;
 
@@ -16,7 +20,7 @@ export function createServices({ openSocket = openWebSocket, ...options }: Servi
   const { device } = options;
   const database = createDatabase(device.openDatabase);
   const values = createValueStore(database);
-  const clock = createServerClock(values);
+  const clock = createServerClock(values, options.getDeviceTimeMs);
   const preferences = createPreferences(values);
   const publicApi = createApiClient(options);
   const authentication = createAuthentication(

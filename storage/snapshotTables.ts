@@ -39,6 +39,9 @@ export async function storeSnapshot(
       'DELETE FROM cached_boxes WHERE user_id = ? AND farm_id = ?',
       farmKey,
     );
+  } else if (!(await isFarmStored(connection, farmKey))) {
+    // The farm was deleted during the request. A delta alone would later load as the whole farm.
+    return;
   }
   await connection.runAsync(
     'INSERT OR REPLACE INTO cached_farms (user_id, farm_id, json) VALUES (?, ?, ?)',
@@ -54,4 +57,9 @@ export async function storeSnapshot(
      WHERE user_id = ? AND farm_id = ? AND id IN (SELECT value FROM json_each(?))`,
     [...farmKey, JSON.stringify(snapshot.deletedBoxIds)],
   );
+}
+
+async function isFarmStored(connection: SqliteConnection, farmKey: string[]): Promise<boolean> {
+  const sql = 'SELECT 1 FROM cached_farms WHERE user_id = ? AND farm_id = ?';
+  return (await connection.getAllAsync(sql, farmKey)).length > 0;
 }

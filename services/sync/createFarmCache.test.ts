@@ -1,4 +1,5 @@
 import { isPending } from '@/domain/queueItems';
+import { FakeApiError } from '@/test/fakeApi/createFakeTransport';
 import { buildBox, buildCrab, FARM_ID } from '@/test/helpers/builders';
 import { draftReading, startStockedPhone } from '@/test/helpers/drafts';
 import { getSession } from '@/test/helpers/startPhone';
@@ -121,4 +122,33 @@ describe("after the server's database is restored from a backup", () => {
 
     expect(api.listRequests('/readings')).toHaveLength(2);
   });
+});
+
+it('shows every box of a rejoined farm whose delta arrived after it was left', async () => {
+  const { api, session } = await startStockedPhone();
+  const snapshot = api.getSnapshot();
+  api.handle('get', '/farms/{farmId}/snapshot', async ({ query }) => {
+    if (query.sinceRevision === undefined) return snapshot;
+    await session.forgetFarm(FARM_ID);
+    return { ...snapshot, isFull: false, boxes: [] };
+  });
+  await session.syncNow();
+
+  await session.openFarm(FARM_ID);
+
+  expect([...getState(session).boxesById.keys()].sort()).toEqual(['A-001', 'A-002']);
+});
+
+it('repeats a failed refresh in a pass that has nothing to send', async () => {
+  const { api, session } = await startStockedPhone();
+  api.handle('get', '/farms/{farmId}/snapshot', async () => {
+    api.handle('get', '/farms/{farmId}/snapshot', () => ({ ...api.getSnapshot(), revision: 9 }));
+    await session.saveItems([draftReading(8)], { undoWindowMs: 60_000 });
+    throw new FakeApiError('unavailable');
+  });
+
+  await session.syncNow();
+  await waitUntil(session.syncStore, ({ error }) => error === undefined);
+
+  expect(getState(session).revision).toBe(9);
 });

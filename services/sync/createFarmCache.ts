@@ -31,6 +31,7 @@ export function createFarmCache({ database, userId, api, queue, clock }: FarmCac
 
   /** Downloads and stores the changes since `base`, or the whole farm without it. */
   async function download(farmId: string, base?: FarmState): Promise<FarmState> {
+    const requestedAt = clock.getNow();
     const snapshot = await api.get('/farms/{farmId}/snapshot', {
       path: { farmId },
       query: { sinceRevision: base?.revision, epoch: base?.epoch },
@@ -39,7 +40,7 @@ export function createFarmCache({ database, userId, api, queue, clock }: FarmCac
     if (snapshot.farm?.id !== farmId) {
       throw new ApiError('unexpected_reply', `reply is not the snapshot of farm ${farmId}`);
     }
-    await clock.calibrate(snapshot.serverTime);
+    await clock.calibrate(snapshot.serverTime, requestedAt);
 
     // A full reply to a delta request means that the server's database was restored from a
     // backup, which may lack items that the server had acknowledged.

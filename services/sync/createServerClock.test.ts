@@ -54,3 +54,15 @@ it("keeps the queue's order when the phone's clock jumps back", async () => {
 
   expect(items.map(({ payload }) => payload.value)).toEqual([7, 8]);
 });
+
+it('is not set back by a reply that arrives late', async () => {
+  const { api, services, session } = await startPhoneAt(SERVER_TIME);
+  api.handle('get', '/farms/{farmId}/snapshot', () => {
+    setDeviceTime('2027-03-01T14:30:00Z');
+    return { ...api.getSnapshot(), serverTime: SERVER_TIME };
+  });
+
+  await session.syncNow();
+
+  expect(getHour(services.clock.getNow())).toBe('2027-03-01T14');
+});

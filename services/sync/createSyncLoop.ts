@@ -66,6 +66,8 @@ export function createSyncLoop({ api, queue, cache, onMembershipEnded }: SyncLoo
     if (!isUnreachable(error)) await refreshIfStale().catch(recordError);
 
     failureCount = error ? failureCount + 1 : 0;
+    // A pass that was enqueued meanwhile replaces the retry, so it must repeat the refresh.
+    isRefreshRequired ||= failureCount > 0;
     store.setState({ error });
     if (!isStopped) scheduleNextPass();
   }

@@ -65,10 +65,13 @@ export function createSyncQueue(database: Database, userId: string) {
         store.setState({ items: [...excludeItems(getItems(), items), ...items] });
       }),
 
+    /** Also clears a rejection that an item received while its request was in progress. */
     acknowledge(items: QueueItem[], acknowledgedRevision: number) {
       const idSet = toIdSet(items);
       return update((item) =>
-        idSet.has(item.payload.id) ? { ...item, acknowledgedRevision } : undefined,
+        idSet.has(item.payload.id)
+          ? { ...item, acknowledgedRevision, rejection: undefined }
+          : undefined,
       );
     },
 

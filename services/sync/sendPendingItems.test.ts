@@ -182,3 +182,16 @@ it("still receives other phones' changes while its items get server errors", asy
 
   expect(session.farmStore.getState().state.symptoms).toEqual(['Black gills']);
 });
+
+it('does not list an item as rejected when the server stored it as the membership ended', async () => {
+  const { api, session } = await startStockedPhone();
+  api.handle('post', '/readings', async ({ body }) => {
+    await session.forgetFarm(body.farmId);
+    return { revision: 2 };
+  });
+
+  await session.saveItems([draftReading(8)]);
+  await session.syncNow();
+
+  expect(session.queueStore.getState().items.filter(isRejected)).toEqual([]);
+});
