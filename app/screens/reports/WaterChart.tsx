@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LineChart, type LineChartDotRenderProps } from 'react-native-chart-kit/v2';
-import { Circle, Line } from 'react-native-svg';
+import { LineChart } from 'react-native-chart-kit/v2';
 
 import { fontFamilies, useColors, withAlpha } from '@/components/theme';
 import { computeValueRange, findTargetRange } from '@/domain/chartScale';
@@ -11,6 +10,7 @@ import { formatTarget } from '@/locales/formatReading';
 import type { ReportBucket, ReportPeriod, WaterParameter } from '@/types/api';
 
 import { ChartLegend, type LegendEntry } from './ChartLegend';
+import { createMarkRenderer } from './createMarkRenderer';
 import { usePeriodFormatter } from './usePeriodFormatter';
 
 const CHART_HEIGHT = 200;
@@ -46,23 +46,13 @@ export function WaterChart({ parameter, period, buckets }: Props) {
     legend.push({ label: t('reports.outOfRange'), color: colors.dangerVivid });
   }
 
-  // The chart gives a dot only its own position, and draws the series in order.
-  const maxYByIndex = new Map<number, number>();
-  function renderDot({ seriesKey, dataIndex, x, y }: LineChartDotRenderProps<ReportBucket>) {
-    if (seriesKey === 'max') {
-      maxYByIndex.set(dataIndex, y);
-      return null;
-    }
-    if (seriesKey === 'min') {
-      const bar = { x1: x, x2: x, y1: maxYByIndex.get(dataIndex), y2: y };
-      return <Line {...bar} stroke={rangeColor} strokeWidth={6} strokeLinecap="round" />;
-    }
-    return buckets[dataIndex]?.outOfRangeCount ? (
-      <Circle cx={x} cy={y} r={4.5} fill={colors.dangerVivid} stroke={colors.background} />
-    ) : (
-      <Circle cx={x} cy={y} r={period === 'month' ? 2.5 : 3.5} fill={colors.accent} />
-    );
-  }
+  const renderDot = createMarkRenderer(buckets, {
+    rangeColor,
+    meanColor: colors.accent,
+    outOfRangeColor: colors.dangerVivid,
+    outlineColor: colors.background,
+    meanRadius: period === 'month' ? 2.5 : 3.5,
+  });
 
   return (
     <View>

@@ -83,7 +83,7 @@ export function AddReadingScreen({ route, navigation }: ScreenProps<'AddReading'
               value={values.systemId}
               onChange={(systemId) => void setFieldValue('systemId', systemId)}
               error={errors.systemId}
-              style={styles.pairedField}
+              style={styles.systemField}
             />
             <DateTimeField
               label={t('water.form.time')}
@@ -94,7 +94,7 @@ export function AddReadingScreen({ route, navigation }: ScreenProps<'AddReading'
               maximumDate={getLatestAllowedTime(now)}
               onChange={(picked) => void setFieldValue('at', picked.toISOString())}
               error={errors.at}
-              style={styles.pairedField}
+              style={styles.timeField}
             />
           </View>
           {!!values.at && (
@@ -123,6 +123,7 @@ export function AddReadingScreen({ route, navigation }: ScreenProps<'AddReading'
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
   fieldPair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  pairedField: { flexGrow: 1, flexBasis: 160 },
+  systemField: { flexGrow: 1, flexBasis: 150 },
+  timeField: { flexGrow: 1, flexBasis: 180 },
   timeReset: { alignSelf: 'flex-end', marginVertical: -spacing.md },
 });
