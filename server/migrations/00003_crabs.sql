@@ -1,5 +1,8 @@
 -- +goose Up
 
+-- An index on a reference includes farm_id. Without it, until it has statistics on a new farm,
+-- PostgreSQL also reads that farm's whole range of the primary key for each lookup.
+
 -- Deleted rows and boxes keep their records, so reports and timelines can still name them.
 CREATE TABLE box_rows (
     farm_id         uuid NOT NULL REFERENCES farms ON DELETE CASCADE,
@@ -30,7 +33,7 @@ CREATE TABLE boxes (
 );
 CREATE UNIQUE INDEX boxes_code_key ON boxes (farm_id, code_prefix_key, code_number)
     WHERE deleted_at IS NULL;
-CREATE INDEX boxes_row_idx ON boxes (row_id, position);
+CREATE INDEX boxes_row_idx ON boxes (row_id, farm_id, position);
 CREATE INDEX boxes_revision_idx ON boxes (farm_id, revision);
 
 CREATE TABLE crab_statuses (
@@ -86,7 +89,7 @@ CREATE TABLE crabs (
     FOREIGN KEY (lineage_id, previous_crab_id, farm_id) REFERENCES crabs (lineage_id, id, farm_id)
 ) WITH (fillfactor = 70); -- Every feeding updates a crab; free space keeps the update heap-only.
 CREATE UNIQUE INDEX crabs_active_box_key ON crabs (farm_id, box_id) WHERE state = 'active';
-CREATE INDEX crabs_box_idx ON crabs (box_id);
+CREATE INDEX crabs_box_idx ON crabs (box_id, farm_id);
 CREATE INDEX crabs_stocked_idx ON crabs (farm_id, stocked_at) WHERE previous_crab_id IS NULL;
 CREATE INDEX crabs_ended_idx ON crabs (farm_id, ended_at) WHERE state IN ('harvested', 'dead');
 
@@ -106,7 +109,7 @@ CREATE TABLE issues (
     PRIMARY KEY (farm_id, id),
     FOREIGN KEY (farm_id, lineage_id) REFERENCES crabs
 );
-CREATE INDEX issues_lineage_idx ON issues (lineage_id);
+CREATE INDEX issues_lineage_idx ON issues (lineage_id, farm_id);
 CREATE INDEX issues_open_idx ON issues (farm_id) WHERE resolved_at IS NULL;
 
 -- Every crab item, under the id that the client gave it. Entries are never updated.
@@ -137,14 +140,14 @@ CREATE TABLE timeline_entries (
     FOREIGN KEY (farm_id, issue_id) REFERENCES issues,
     FOREIGN KEY (farm_id, transfer_box_id) REFERENCES boxes
 );
-CREATE INDEX timeline_entries_box_idx ON timeline_entries (box_id, at, arrival_index);
-CREATE INDEX timeline_entries_lineage_idx ON timeline_entries (lineage_id, at, arrival_index);
+CREATE INDEX timeline_entries_box_idx ON timeline_entries (box_id, farm_id, at, arrival_index);
+CREATE INDEX timeline_entries_lineage_idx ON timeline_entries (lineage_id, farm_id, at, arrival_index);
 CREATE INDEX timeline_entries_user_idx ON timeline_entries (by_user_id);
-CREATE INDEX timeline_entries_status_history_idx ON timeline_entries (lineage_id, at, arrival_index)
+CREATE INDEX timeline_entries_status_history_idx ON timeline_entries (lineage_id, farm_id, at, arrival_index)
     WHERE status_id IS NOT NULL;
-CREATE INDEX timeline_entries_status_idx ON timeline_entries (status_id) WHERE status_id IS NOT NULL;
-CREATE INDEX timeline_entries_issue_idx ON timeline_entries (issue_id) WHERE issue_id IS NOT NULL;
-CREATE INDEX timeline_entries_transfer_idx ON timeline_entries (transfer_box_id)
+CREATE INDEX timeline_entries_status_idx ON timeline_entries (status_id, farm_id) WHERE status_id IS NOT NULL;
+CREATE INDEX timeline_entries_issue_idx ON timeline_entries (issue_id, farm_id) WHERE issue_id IS NOT NULL;
+CREATE INDEX timeline_entries_transfer_idx ON timeline_entries (transfer_box_id, farm_id)
     WHERE transfer_box_id IS NOT NULL;
 CREATE INDEX timeline_entries_feed_idx ON timeline_entries (farm_id, at)
     INCLUDE (crab_id, value_decigrams) WHERE type = 'feeding' AND value_decigrams IS NOT NULL;

@@ -32,7 +32,7 @@ func writeItems[T domain.Item](ctx context.Context, s *Store, farmID uuid.UUID, 
 	})
 }
 
-// reuseForeignKeyPlans speeds up the inserts in the rest of the transaction. The connection's
+// reuseForeignKeyPlans speeds up bulk writes in the rest of the transaction. The connection's
 // force_custom_plan would plan each foreign key check of each row again. With sequential scans
 // off, a plan that was cached while its table was small still uses the index.
 func reuseForeignKeyPlans(tx *farmTx) error {
