@@ -10,18 +10,21 @@ import { isRejected } from '@/domain/queueItems';
 export function useRejectionToast() {
   const { t } = useTranslation();
   const { haptics } = useServices().device;
-  const { queueStore } = useSession();
+  const { queueStore, syncStore } = useSession();
   const showToast = useToast();
 
-  useEffect(
-    () =>
-      queueStore.subscribe((state, previous) => {
-        const count =
-          state.items.filter(isRejected).length - previous.items.filter(isRejected).length;
-        if (count <= 0) return;
-        haptics.signalError();
-        showToast({ message: t('sync.rejectedToast', { count }), tone: 'danger' });
-      }),
-    [queueStore, haptics, showToast, t],
-  );
+  useEffect(() => {
+    const listRejectedItems = () => queueStore.getState().items.filter(isRejected);
+    let announcedItems = new Set(listRejectedItems());
+
+    // The sync store changes at the end of each pass, which can take several requests.
+    return syncStore.subscribe(() => {
+      const rejectedItems = listRejectedItems();
+      const count = rejectedItems.filter((item) => !announcedItems.has(item)).length;
+      announcedItems = new Set(rejectedItems);
+      if (count === 0) return;
+      haptics.signalError();
+      showToast({ message: t('sync.rejectedToast', { count }), tone: 'danger' });
+    });
+  }, [queueStore, syncStore, haptics, showToast, t]);
 }

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApiError } from '@/test/fakeApi/createFakeTransport';
 import { buildBox, buildCrab, buildSnapshot } from '@/test/helpers/builders';
-import { draftReading } from '@/test/helpers/drafts';
+import { draftFeeding, draftReading } from '@/test/helpers/drafts';
 import { navigateTo, renderApp } from '@/test/helpers/renderApp';
 
 const snapshot = buildSnapshot({ boxes: [buildBox('A-001'), buildBox('A-002')] });
@@ -48,6 +48,17 @@ it('tells the user once about a rejected item', async () => {
 
   expect(screen.getByText('1 entry was not saved')).toBeOnTheScreen();
   expect(device.haptics.signals).toEqual(['error']);
+});
+
+it('counts the rejections of several requests in one notice', async () => {
+  const { api, session, setOnline } = await renderApp({ snapshot, isOnline: false });
+  await act(() => session.saveItems([draftReading(15), draftFeeding()]));
+  api.fail('/readings', 'validation_failed');
+  api.fail('/activities', 'validation_failed');
+
+  await setOnline(true);
+
+  expect(screen.getByText('2 entries were not saved')).toBeOnTheScreen();
 });
 
 it('lists a rejected item with its reason', async () => {
