@@ -1,4 +1,5 @@
 import { toFarmDate } from '@/domain/farmTime';
+import { isUnreachable } from '@/services/api/ApiError';
 import type { FarmUpdate } from '@/types/api';
 
 import { useFarm } from './FarmProvider';
@@ -20,6 +21,8 @@ export function useFarmSettings() {
     async exportFarm() {
       // Pending items belong in the export.
       await session.syncNow();
+      const { error } = session.syncStore.getState();
+      if (isUnreachable(error)) throw error;
       const request = await session.api.buildDownloadRequest('/farms/{farmId}/export', { path });
       const fileName = `${farm.name} ${toFarmDate(clock.getNow(), farm.timezone)}.zip`;
       await device.sharing.shareDownload(request, fileName, 'application/zip');

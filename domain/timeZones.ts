@@ -1,5 +1,7 @@
 import { rawTimeZones, type RawTimeZone } from '@vvo/tzdb';
 
+import { foldText } from './foldText';
+
 /** `group` holds every IANA name, legacy aliases included, that shows the zone's time. */
 export type TimeZone = Pick<
   RawTimeZone,
@@ -15,6 +17,8 @@ const UTC: TimeZone = {
 };
 
 const TIME_ZONES: TimeZone[] = [UTC, ...rawTimeZones];
+
+const searchKeysByZone = new Map<TimeZone, string[]>();
 
 export function findTimeZone(name: string): TimeZone | undefined {
   return (
@@ -35,11 +39,7 @@ export function listSuggestedTimeZones(name: string): TimeZone[] {
 /** Matches a city, country or IANA name, ignoring case, accents, spaces and punctuation. */
 export function searchTimeZones(query: string): TimeZone[] {
   const searchKey = toSearchKey(query);
-  return TIME_ZONES.filter((zone) =>
-    [zone.countryName, ...zone.mainCities, ...zone.group].some((text) =>
-      toSearchKey(text).includes(searchKey),
-    ),
-  );
+  return TIME_ZONES.filter((zone) => getSearchKeys(zone).some((key) => key.includes(searchKey)));
 }
 
 /** "Ho Chi Minh City, Vietnam". A name that the database lacks is returned unchanged. */
@@ -56,10 +56,14 @@ export function formatUtcOffset({ rawOffsetInMinutes }: TimeZone): string {
   return `UTC${sign}${parts.map((part) => String(part).padStart(2, '0')).join(':')}`;
 }
 
+function getSearchKeys(zone: TimeZone): string[] {
+  const searchKeys =
+    searchKeysByZone.get(zone) ??
+    [zone.countryName, ...zone.mainCities, ...zone.group].map(toSearchKey);
+  searchKeysByZone.set(zone, searchKeys);
+  return searchKeys;
+}
+
 function toSearchKey(text: string): string {
-  return text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/đ/g, 'd')
-    .replace(/[\u0300-\u036f\s/_,.'’-]/g, '');
+  return foldText(text).replace(/[\s/_,.'’-]/g, '');
 }

@@ -131,3 +131,12 @@ it("downloads the farm's export with the access token", async () => {
 
   expect(JSON.stringify(device.sharing.sharedDownloads)).toMatch(/\/export.*Bearer.*\.zip/);
 });
+
+it('says that the export needs a connection', async () => {
+  await renderApp({ isOnline: false });
+  await navigateTo('FarmSettings');
+
+  await pressButton(/Export all records/);
+
+  expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
+});
