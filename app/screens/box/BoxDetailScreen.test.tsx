@@ -8,6 +8,7 @@ import {
   buildSnapshot,
   EARLIER_TIME,
 } from '@/test/helpers/builders';
+import { pressButton, typeText } from '@/test/helpers/interactions';
 import { navigateTo, renderApp } from '@/test/helpers/renderApp';
 import type { Snapshot, TimelineEntry } from '@/types/api';
 
@@ -34,15 +35,6 @@ function buildEntry(id: string, fields: Partial<TimelineEntry> = {}): TimelineEn
     ...author,
     ...fields,
   };
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-async function typeText(label: string, text: string) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 describe('box detail', () => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FormikProvider } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { FormDateField } from '@/app/forms/FormDateField';
 import { FormSegmentField } from '@/app/forms/FormSegmentField';
@@ -16,7 +17,7 @@ import { FormTextField } from '@/components/FormTextField';
 import { InlineNotice } from '@/components/InlineNotice';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SectionHeader } from '@/components/SectionHeader';
-import { spacing } from '@/components/theme';
+import { SCREEN_PADDING, spacing } from '@/components/theme';
 import { useFarm } from '@/context/FarmProvider';
 import { useServices } from '@/context/ServicesProvider';
 import { useFormatter } from '@/context/useFormatter';
@@ -79,7 +80,6 @@ function IssueForm({ box: { id: boxId, code }, crabId }: IssueFormProps) {
           {hasCrabLeft && (
             <InlineNotice tone="warning" message={t('issues.form.crabLeft', { code })} />
           )}
-          {!!formError && <InlineNotice tone="danger" message={formError} />}
           <FormTextField
             name="symptom"
             label={t('issues.fields.symptom')}
@@ -100,11 +100,17 @@ function IssueForm({ box: { id: boxId, code }, crabId }: IssueFormProps) {
           <SectionHeader
             title={t('issues.form.firstTreatment')}
             trailingText={t('common.optional')}
-            style={{ marginTop: spacing.sm }}
+            style={styles.section}
           />
           <TreatmentFields />
         </FormikProvider>
       </ScrollBody>
+      {!!formError && <InlineNotice tone="danger" message={formError} style={styles.error} />}
     </StackScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { marginTop: spacing.sm },
+  error: { marginHorizontal: SCREEN_PADDING, marginVertical: spacing.sm },
+});

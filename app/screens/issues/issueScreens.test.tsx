@@ -1,19 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBox, buildCrab, buildOpenIssue, buildSnapshot } from '@/test/helpers/builders';
+import { pressButton, typeText } from '@/test/helpers/interactions';
 import { navigateTo, renderApp } from '@/test/helpers/renderApp';
 
 const issue = buildOpenIssue({ treatmentCount: 2 });
 const snapshot = buildSnapshot({ boxes: [buildBox('A-001', buildCrab({ openIssues: [issue] }))] });
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-async function typeText(label: string, text: string) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
 
 describe('issue form', () => {
   it('needs a symptom or a title', async () => {
