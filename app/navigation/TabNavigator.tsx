@@ -2,12 +2,14 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DailySummaryScreen } from '@/app/screens/dailySummary/DailySummaryScreen';
 import { FarmLayoutScreen } from '@/app/screens/layout/FarmLayoutScreen';
 import { ReportsScreen } from '@/app/screens/reports/ReportsScreen';
 import { SettingsScreen } from '@/app/screens/settings/SettingsScreen';
 import { WaterDashboardScreen } from '@/app/screens/water/WaterDashboardScreen';
 import { AppIcon, type IconName } from '@/components/AppIcon';
 import { fontFamilies, useColors } from '@/components/theme';
+import { useAlertCount } from '@/context/DailySummaryProvider';
 import type { TabParams } from '@/types/navigation';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -26,6 +28,7 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const alertCount = useAlertCount();
 
   return (
     <Tab.Navigator
@@ -48,6 +51,11 @@ export function TabNavigator() {
       })}
     >
       <Tab.Screen name="Boxes" component={FarmLayoutScreen} />
+      <Tab.Screen
+        name="Today"
+        component={DailySummaryScreen}
+        options={{ tabBarBadge: alertCount || undefined }}
+      />
       <Tab.Screen name="Water" component={WaterDashboardScreen} />
       <Tab.Screen name="Reports" component={ReportsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />

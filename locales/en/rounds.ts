@@ -1,1 +1,98 @@
-export const rounds = {};
+export const rounds = {
+  hint: 'Tap only the exceptions',
+  change: 'Change',
+  nextRow: 'Next: Row {{name}}',
+  saveExceptions: 'Save the exceptions',
+  nothingToSave: 'Nothing to save',
+  clearException: 'Clear this exception',
+  noCrabsTitle: 'This row has no crabs',
+  noCrabsText: 'Stock its boxes from the Boxes tab first.',
+  voidExceptions_one:
+    '{{count}} exception no longer applies: its crab has left this row, or its status is no longer in use.',
+  voidExceptions_other:
+    '{{count}} exceptions no longer apply: their crabs have left this row, or their status is no longer in use.',
+  feeding: {
+    title: 'Feed Row {{name}}',
+    submit_one: 'Feed {{count}} crab',
+    submit_other: 'Feed {{count}} crabs',
+    saved_one: '{{count}} crab fed',
+    saved_other: '{{count}} crabs fed',
+    hints: {
+      skip: 'Not fed in this round',
+      notEating: 'Not fed, and an issue is opened',
+      dead: 'Removed when you confirm the round',
+    },
+  },
+  moult_check: {
+    title: 'Moult check: Row {{name}}',
+    submit_one: 'Mark {{count}} crab as checked',
+    submit_other: 'Mark {{count}} crabs as checked',
+    saved_one: '{{count}} crab checked',
+    saved_other: '{{count}} crabs checked',
+    hints: {
+      skip: 'Not checked in this round',
+      notEating: 'Checked, and an issue is opened',
+      dead: 'Removed when you confirm the round',
+    },
+  },
+  // Each translation of `notEating` equals that language's first default symptom on the server.
+  exceptions: { skip: 'Skip', notEating: 'Not eating', dead: 'Dead' },
+  tiles: { skip: 'Skipped', notEating: 'Not eating', dead: 'Dead', fed: 'Fed' },
+  counts: {
+    status_one: '{{count}} status change',
+    status_other: '{{count}} status changes',
+    notEating: '{{count}} not eating',
+    dead: '{{count}} dead',
+    skip: '{{count}} skipped',
+  },
+  feedAmount: { label: 'Feed for each crab', none: 'No amount set' },
+  alreadyFed: {
+    title_one: '{{count}} crab was fed today, at {{time}}',
+    title_other: '{{count}} crabs were fed today, last at {{time}}',
+    excluded: { message: 'Crabs fed today are left out.', action: 'Feed them again' },
+    included: { message: 'Crabs fed today get another feeding.', action: 'Leave them out' },
+  },
+  stale: {
+    title: 'Unfinished round · {{time}}',
+    message_one:
+      'Its exception was never saved. Restore it, or it is discarded when you start this round.',
+    message_other:
+      'Its {{count}} exceptions were never saved. Restore them, or they are discarded when you start this round.',
+    restore: 'Restore',
+    discard: 'Discard',
+  },
+  deaths: {
+    title_one: 'Record {{count}} crab as dead?',
+    title_other: 'Record {{count}} crabs as dead?',
+    message_one: 'This is final. Its box becomes empty.',
+    message_other: 'This is final. Their boxes become empty.',
+    cause: 'Cause (optional)',
+    submit_one: 'Record the death and save',
+    submit_other: 'Record {{count}} deaths and save',
+  },
+  stocking: {
+    title: 'Stock Row {{name}}',
+    emptyCount_one: '{{count}} empty box',
+    emptyCount_other: '{{count}} empty boxes',
+    mode: 'Weight and sex',
+    shared: {
+      option: 'Same for all',
+      help: 'Every crab gets the values below.',
+      box: 'First box',
+    },
+    perCrab: {
+      option: 'Crab by crab',
+      help: 'Each crab is saved, then the next empty box comes up.',
+      box: 'Box',
+    },
+    crabCount: 'Number of crabs',
+    crabCountHint: 'Up to {{max}}',
+    range: 'Fills the empty boxes from {{firstCode}} to {{lastCode}}',
+    submitBlank: 'Stock crabs',
+    submit_one: 'Stock {{count}} crab',
+    submit_other: 'Stock {{count}} crabs',
+    saved_one: '{{count}} crab stocked',
+    saved_other: '{{count}} crabs stocked',
+    fullTitle: 'This row has no empty boxes',
+  },
+};

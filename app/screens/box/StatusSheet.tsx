@@ -91,7 +91,7 @@ export function StatusSheet({ boxes, isOpen, onClose, onSaved }: Props) {
 
 type StatusChoiceProps = { status: CrabStatus; isCurrent: boolean; onPress(): void };
 
-function StatusChoice({ status, isCurrent, onPress }: StatusChoiceProps) {
+export function StatusChoice({ status, isCurrent, onPress }: StatusChoiceProps) {
   const { t } = useTranslation();
   return (
     <OutlinedCard

@@ -14,7 +14,7 @@ import { CameraPanel } from './CameraPanel';
 import { ScanNotice, type Notice } from './ScanNotice';
 import { useRepeatFilter } from './useRepeatFilter';
 
-export const NOTICE_DURATION_MS = 4000;
+export const NOTICE_DURATION_MS = 5000;
 
 type Props = {
   canSwitchFarm?: boolean;
@@ -22,6 +22,10 @@ type Props = {
   onScanBox(box: Box, hasSwitchedFarm: boolean): Promise<Notice | void> | Notice | void;
   onTypeCode(): void;
 };
+
+function buildErrorNotice(error: unknown): Notice {
+  return { message: describeError(error), tone: 'danger' };
+}
 
 /** Scans box labels, and handles the permission and every label that names no box. */
 export function BoxScanner({ canSwitchFarm = false, onScanBox, onTypeCode }: Props) {
@@ -50,7 +54,7 @@ export function BoxScanner({ canSwitchFarm = false, onScanBox, onTypeCode }: Pro
       if ('box' in result) return await onScanBox(result.box, result.hasSwitchedFarm);
       return { message: t(`scanner.failures.${result.failure}`), tone: 'danger' };
     } catch (error) {
-      return { message: describeError(error), tone: 'danger' };
+      return buildErrorNotice(error);
     }
   }
 
@@ -59,6 +63,15 @@ export function BoxScanner({ canSwitchFarm = false, onScanBox, onTypeCode }: Pro
     isResolving.current = true;
     const result = (await processScan(payload)) ?? undefined;
     isResolving.current = false;
+    reportResult(result);
+  }
+
+  function undoScan({ undo }: Notice) {
+    setNotice(undefined);
+    void undo?.().catch(buildErrorNotice).then(reportResult);
+  }
+
+  function reportResult(result: Notice | undefined) {
     setNotice(result);
     if (result && result.tone !== 'success') haptics.signalError();
     else haptics.signalSuccess();
@@ -72,7 +85,7 @@ export function BoxScanner({ canSwitchFarm = false, onScanBox, onTypeCode }: Pro
         onError={() => setHasCameraFailed(true)}
         onTypeCode={onTypeCode}
       >
-        {notice && <ScanNotice {...notice} />}
+        {notice && <ScanNotice notice={notice} onUndo={() => undoScan(notice)} />}
       </CameraPanel>
     );
   }

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppIcon } from '@/components/AppIcon';
@@ -10,10 +11,14 @@ import { useAnnouncement } from '@/components/useAnnouncement';
 export type Notice = {
   message: string;
   tone: 'success' | 'warning' | 'danger';
-  action?: { label: string; onPress(): void };
+  /** Reverts the scan, and returns the notice that reports the result. */
+  undo?(): Promise<Notice>;
 };
 
-export function ScanNotice({ message, tone, action }: Notice) {
+type Props = { notice: Notice; onUndo(): void };
+
+export function ScanNotice({ notice: { message, tone, undo }, onUndo }: Props) {
+  const { t } = useTranslation();
   useAnnouncement(message);
 
   return (
@@ -22,10 +27,10 @@ export function ScanNotice({ message, tone, action }: Notice) {
       <AppText weight="semibold" style={[styles.foreground, styles.message]}>
         {message}
       </AppText>
-      {action && (
-        <PressTarget onPress={action.onPress} style={styles.action}>
+      {undo && (
+        <PressTarget onPress={onUndo} style={styles.action}>
           <AppText weight="bold" style={styles.foreground}>
-            {action.label}
+            {t('common.undo')}
           </AppText>
         </PressTarget>
       )}

@@ -5,21 +5,23 @@ import { useCallback, useRef } from 'react';
 const REPEAT_WINDOW_MS = 2000;
 
 /**
- * Returns a predicate that accepts only the first report of a code, since the camera repeats it
- * for as long as it is in view. Time spent on another screen does not count as out of view.
+ * Returns a predicate that accepts only the first report of a code, since the camera repeats every
+ * code for as long as it is in view. Time spent on another screen does not count as out of view.
  */
 export function useRepeatFilter() {
-  const lastScan = useRef({ payload: '', uptimeMs: 0 });
+  const lastPayload = useRef('');
+  const uptimeMsByPayload = useRef(new Map<string, number>());
 
   useFocusEffect(
     useCallback(() => {
-      lastScan.current.uptimeMs = performance.now();
+      uptimeMsByPayload.current.set(lastPayload.current, performance.now());
     }, []),
   );
 
   return function isNewScan(payload: string): boolean {
-    const previous = lastScan.current;
-    lastScan.current = { payload, uptimeMs: performance.now() };
-    return payload !== previous.payload || performance.now() - previous.uptimeMs > REPEAT_WINDOW_MS;
+    const previousUptimeMs = uptimeMsByPayload.current.get(payload) ?? -Infinity;
+    lastPayload.current = payload;
+    uptimeMsByPayload.current.set(payload, performance.now());
+    return performance.now() - previousUptimeMs > REPEAT_WINDOW_MS;
   };
 }

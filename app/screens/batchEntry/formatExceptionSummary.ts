@@ -1,0 +1,12 @@
+import type { BatchEntry } from '@/domain/batchEntry';
+import { i18n } from '@/locales/i18n';
+
+const KINDS = ['status', 'notEating', 'dead', 'skip'] as const;
+
+/** "2 status changes · 1 dead", or an empty string without exceptions. */
+export function formatExceptionSummary(entries: BatchEntry[]): string {
+  return KINDS.flatMap((kind) => {
+    const count = entries.filter(({ exception }) => exception?.kind === kind).length;
+    return count > 0 ? [i18n.t(`rounds.counts.${kind}`, { count })] : [];
+  }).join(' · ');
+}
