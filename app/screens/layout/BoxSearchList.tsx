@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -34,6 +34,7 @@ export function BoxSearchList({ onSelect, isIncluded, emptyState, noMatchText, a
   const { t } = useTranslation();
   const state = useFarm();
   const paddingBottom = useBottomInset() + SCREEN_PADDING;
+  const listRef = useRef<FlashListRef<Box>>(null);
   const [query, setQuery] = useState('');
   const candidates = useMemo(
     () => listFarmBoxes(state).filter((box) => isIncluded?.(box) ?? true),
@@ -43,6 +44,11 @@ export function BoxSearchList({ onSelect, isIncluded, emptyState, noMatchText, a
 
   if (candidates.length === 0) {
     return emptyState ?? <EmptyState icon="view-grid-outline" title={t('shell.noBoxes')} />;
+  }
+
+  function changeQuery(text: string) {
+    setQuery(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   function selectBestMatch() {
@@ -55,14 +61,15 @@ export function BoxSearchList({ onSelect, isIncluded, emptyState, noMatchText, a
         label={t('layout.search.label')}
         placeholder={t('layout.search.placeholder', { code: candidates[0]?.code ?? '' })}
         value={query}
-        onChangeText={setQuery}
+        onChangeText={changeQuery}
         onSubmitEditing={selectBestMatch}
         autoFocus={autoFocus}
         style={styles.field}
       />
       <FlashList
-        // A new query starts at the top.
-        key={query}
+        ref={listRef}
+        // The list would otherwise scroll to follow a box whose rank changes.
+        maintainVisibleContentPosition={{ disabled: true }}
         data={results}
         keyExtractor={(box) => box.id}
         renderItem={({ item }) => <SearchResult box={item} onPress={() => onSelect(item)} />}

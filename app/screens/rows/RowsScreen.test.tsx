@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildBox,
   buildCrab,
+  buildRow,
   buildRowBoxes,
   buildSnapshot,
   buildWorkerSnapshot,
@@ -13,6 +14,7 @@ const BOXES = [buildBox('A-001', buildCrab()), buildBox('A-002'), ...buildRowBox
 
 async function renderRowForm(name: string, boxCount: string, isOnline = true) {
   const app = await renderApp({ isOnline });
+  app.api.handle('post', '/farms/{farmId}/rows', ({ body }) => buildRow(body.name));
   await navigateTo('RowForm');
   fireEvent.changeText(screen.getByLabelText('Row name'), name);
   fireEvent.changeText(screen.getByLabelText('Number of boxes'), boxCount);
