@@ -92,6 +92,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   content: {
     flex: 1,
+    minWidth: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
@@ -99,7 +100,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: spacing.md,
     pointerEvents: 'none',
   },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
   action: { justifyContent: 'center', paddingHorizontal: spacing.lg },
   actionLabel: { textDecorationLine: 'underline' },
 }));

@@ -16,7 +16,8 @@ const UTC: TimeZone = {
   rawOffsetInMinutes: 0,
 };
 
-const TIME_ZONES: TimeZone[] = [UTC, ...rawTimeZones];
+/** Leaves out Antarctica, whose research stations would crowd the suggestions. */
+const TIME_ZONES: TimeZone[] = [UTC, ...rawTimeZones.filter((zone) => zone.continentCode !== 'AN')];
 
 const searchKeysByZone = new Map<TimeZone, string[]>();
 

@@ -1,6 +1,6 @@
 export const statuses = {
   title: 'Crab statuses',
-  active: 'In use',
+  active: 'Active',
   archivedHelp: 'These cannot be picked, but still show in each crab’s history.',
   initial: 'Given to new crabs',
   notAlive: 'Does not count as alive',

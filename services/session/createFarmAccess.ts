@@ -33,14 +33,16 @@ export function createFarmAccess({ database, userId, account, cache, queue }: Fa
       revokedFarmName: isRevoked ? openFarm.name : revokedFarmName,
     });
     if (!isOpenFarmKept) cache.close();
-    await accountUpdate;
-    await queue.reject((item) =>
-      farmIds.includes(item.farmId) ? undefined : { code: 'not_member' },
-    );
-    await database.write((connection) => deleteOtherFarms(connection, userId, farmIds));
+    // The deletion is enqueued at once, so that no later read can reopen a closed farm.
+    await Promise.all([
+      accountUpdate,
+      queue.reject((item) => (farmIds.includes(item.farmId) ? undefined : { code: 'not_member' })),
+      database.write((connection) => deleteOtherFarms(connection, userId, farmIds)),
+    ]);
   }
 
-  const forgetFarm = (farmId: string) => replaceFarms(listFarms().filter(({ id }) => id !== farmId));
+  const forgetFarm = (farmId: string) =>
+    replaceFarms(listFarms().filter(({ id }) => id !== farmId));
 
   return {
     /** Rejects when the farm is not cached and cannot be downloaded. */

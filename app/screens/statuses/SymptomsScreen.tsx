@@ -7,6 +7,7 @@ import { OwnerSettingNotice } from '@/app/shell/OwnerSettingNotice';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';
+import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
@@ -43,6 +44,7 @@ export function SymptomsScreen() {
       <ListRow
         key={symptom}
         title={symptom}
+        trailing={<AppIcon name="pencil-outline" />}
         onPress={() => setSheet({ isOpen: true, symptom })}
         actions={
           <SquareButton
