@@ -107,10 +107,10 @@ module.exports = defineConfig([
     ignores: [...TEST_FILES, 'components/theme/**', 'components/theme.ts'],
     rules: { 'no-restricted-syntax': ['error', COLOUR_LITERAL] },
   },
-  { files: ['dev/**', 'test/{benchmarks,simulation}/**'], rules: { 'no-console': 'off' } },
+  { files: ['dev/**', 'test/reliability/simulation/simulate.ts'], rules: { 'no-console': 'off' } },
   // Playwright's fixture callback is named `use`, and its first parameter must be a pattern.
   {
-    files: ['test/e2e/**'],
+    files: ['test/{e2e,reliability}/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
 ]);

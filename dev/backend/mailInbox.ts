@@ -10,8 +10,8 @@ export type MailMessage = { recipient: string; subject: string; text: string; co
 
 export type MailInbox = Awaited<ReturnType<typeof startMailInbox>>;
 
-/** Starts an SMTP server on a free loopback port that keeps every message in memory. */
-export async function startMailInbox(onMessage?: (message: MailMessage) => void) {
+/** Starts an SMTP server that keeps every message in memory. Port 0 is any free loopback port. */
+export async function startMailInbox(onMessage?: (message: MailMessage) => void, port = 0) {
   const messages: MailMessage[] = [];
   const takenMessages = new Set<MailMessage>();
 
@@ -32,7 +32,7 @@ export async function startMailInbox(onMessage?: (message: MailMessage) => void)
     },
   });
   smtpServer.on('error', (error) => console.error(`SMTP connection failed: ${error.message}`));
-  const listener = smtpServer.listen(0, LOOPBACK_HOST);
+  const listener = smtpServer.listen(port, LOOPBACK_HOST);
   await once(listener, 'listening');
 
   /** Waits for the oldest message to `email` that no earlier call returned. */

@@ -1,9 +1,10 @@
 package api_test
 
 import (
+	"encoding/json"
 	"math"
 	"net/http"
-	"slices"
+	"regexp"
 	"strings"
 	"testing"
 
@@ -21,18 +22,28 @@ var extremeValues = []any{
 	"", " ", "\x00", "'", `"`, `\`, "%", "_", "?", "@name", "=1+1", "<b>A&B", "Bể 1, Đông", "🦀", "a\r\nb", "{}", "[(", strings.Repeat("9", 29),
 	"1900-01-01", "9000-12-31", "9999-12-31", "1900-01-01T00:00:00+23:59", "9000-12-31T23:59:59.999999999-23:59",
 	uuid.Nil, uuid.Max, []any{}, []any{nil}, []any{[]any{}}, []any{uuid.Nil, uuid.Nil}, []any{"a", "A"}, testutil.Object{},
+	json.Number("1e999"), json.Number("1e-999"), json.Number(strings.Repeat("9", 400)), strings.Repeat("é", 3000),
+	json.RawMessage(strings.Repeat("[", 1000) + strings.Repeat("]", 1000)),
+}
+
+var pathParameterPattern = regexp.MustCompile(`\{\w+\}`)
+
+var malformedBodies = []string{
+	"", "1", `"a"`, "[]", "{", "{} {}", "\x00", "\xff", strings.Repeat(`{"a":`, 20_000), strings.Repeat(" ", 4<<20+1),
 }
 
 // The client checks every reply against openapi.yaml.
 func TestNoInputCausesServerError(t *testing.T) {
 	forEachOperation(t, func(t *testing.T, o operation, _ *testutil.Server, records *farmRecords) {
 		inputs := o.listInputs()
-		inputs = slices.DeleteFunc(inputs, func(input operationInput) bool { return input.location == "path" })
 		for seed := range min(len(inputs), 1) * requestCountPerOperation {
 			changes := rapid.MapOfN(rapid.SampledFrom(inputs), rapid.SampledFrom(extremeValues), 1, 2).Example(seed)
 			fields := o.buildValidFields(records)
 			for input, value := range changes {
-				fields[input.name] = value
+				// An empty path segment names no operation.
+				if input.location != "path" || value != "" {
+					fields[input.name] = value
+				}
 			}
 
 			reply := o.send(records.Owner.Client, fields)
@@ -40,4 +51,26 @@ func TestNoInputCausesServerError(t *testing.T) {
 			require.Less(t, reply.Status, http.StatusInternalServerError, "seed %d, fields %#v", seed, fields)
 		}
 	})
+}
+
+func TestEveryOperationRefusesMalformedBody(t *testing.T) {
+	t.Parallel()
+	contract, err := testutil.LoadContract()
+	require.NoError(t, err)
+	records := createFarmRecords(testutil.NewServer(t))
+
+	for path, pathItem := range contract.Paths.Map() {
+		path = strings.Replace(path, "{farmId}", records.ID.String(), 1)
+		path = pathParameterPattern.ReplaceAllString(path, uuid.NewString())
+		for method, definition := range pathItem.Operations() {
+			if definition.RequestBody == nil {
+				continue
+			}
+			for _, body := range malformedBodies {
+				reply := records.Owner.Send(method, path, body)
+
+				require.Contains(t, []int{http.StatusBadRequest, http.StatusRequestEntityTooLarge}, reply.Status, "%s, body %.20q", definition.OperationID, body)
+			}
+		}
+	}
 }

@@ -64,7 +64,10 @@ func NewRouter(options Options) (http.Handler, error) {
 		}
 		engine.Use(allowOrigins)
 	}
-	engine.Use(gzip.Gzip(gzip.BestSpeed), recoverPanics, setSecurityHeaders, limitBody)
+	// The middleware recognises only "Connection: Upgrade". Behind nginx, which sends "upgrade", each
+	// WebSocket would hold a compressor.
+	compress := gzip.Gzip(gzip.BestSpeed, gzip.WithExcludedPathsRegexs([]string{"/live$"}))
+	engine.Use(compress, recoverPanics, setSecurityHeaders, limitBody)
 	engine.NoRoute(func(c *gin.Context) {
 		writeError(c, &domain.Error{Code: domain.CodeNotFound, Message: "no operation has this method and path"})
 	})

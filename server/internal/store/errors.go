@@ -19,13 +19,16 @@ const (
 	operatorInterventionClass  = "57"
 )
 
+const idleTransactionTimeoutCode = "25P03"
+
 // IsUnavailable reports whether err is a temporary database failure, which a retry can overcome.
 func IsUnavailable(err error) bool {
 	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
 		return true
 	}
 	if pgErr, ok := errors.AsType[*pgconn.PgError](err); ok {
-		return strings.HasPrefix(pgErr.Code, connectionExceptionClass) ||
+		return pgErr.Code == idleTransactionTimeoutCode ||
+			strings.HasPrefix(pgErr.Code, connectionExceptionClass) ||
 			strings.HasPrefix(pgErr.Code, transactionRollbackClass) ||
 			strings.HasPrefix(pgErr.Code, insufficientResourcesClass) ||
 			strings.HasPrefix(pgErr.Code, operatorInterventionClass)

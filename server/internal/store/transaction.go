@@ -12,6 +12,10 @@ import (
 	"brackish/server/internal/domain"
 )
 
+// maxIdleLockTime ends the transaction of an instance that froze or lost its network while it held
+// a farm's row lock. The farm's writes would otherwise wait for TCP keepalive, two hours by default.
+const maxIdleLockTime = "10s"
+
 // farmTx is a write transaction that holds its farm's row lock.
 type farmTx struct {
 	*gorm.DB
@@ -44,8 +48,9 @@ func (s *Store) incrementRevision(db *gorm.DB, farmID uuid.UUID) (*farmTx, error
 	}
 	result := db.Raw(`
 		WITH farm AS (UPDATE farms SET revision = revision + 1 WHERE id = ? RETURNING id, revision, timezone)
-		SELECT revision, timezone FROM farm, pg_notify(?, id || ' ' || revision)`,
-		farmID, domain.RevisionChannel).Scan(&farm)
+		SELECT revision, timezone FROM farm, pg_notify(?, id || ' ' || revision),
+			set_config('idle_in_transaction_session_timeout', ?, true)`,
+		farmID, domain.RevisionChannel, maxIdleLockTime).Scan(&farm)
 	if result.Error != nil {
 		return nil, result.Error
 	}

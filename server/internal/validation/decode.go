@@ -19,6 +19,10 @@ import (
 // MaxArrayLength is the largest maxItems in openapi.yaml. No element past it is decoded.
 const MaxArrayLength = 1000
 
+// maxFormattedByteCount bounds a time, date or UUID. Their parsers quote the input in an error
+// several times, which for a 4 MiB string takes over 100 MiB.
+const maxFormattedByteCount = 256
+
 // DecodeBody fills the struct that target points to, and returns a *domain.Error for a bad body.
 func DecodeBody(data []byte, target any) error {
 	fieldErrors, err := decodeObject(data, target)
@@ -65,6 +69,9 @@ func decodeValue(raw []byte, value reflect.Value, shouldNormalize bool) error {
 	case reflect.String:
 		return decodeText(raw, value, shouldNormalize)
 	default:
+		if raw[0] == '"' && len(raw) > maxFormattedByteCount {
+			return fmt.Errorf("value has more than %d bytes", maxFormattedByteCount)
+		}
 		if err := json.Unmarshal(raw, value.Addr().Interface()); err != nil {
 			return err
 		}

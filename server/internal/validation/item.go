@@ -2,18 +2,22 @@ package validation
 
 import (
 	"encoding/json"
+	"fmt"
 
 	"github.com/google/uuid"
 
 	"brackish/server/internal/domain"
 )
 
+// maxSentIDLength bounds the reply, which repeats an item's id in each of its errors.
+const maxSentIDLength = 64
+
 // Item is one element of a request's `items`. A bad element does not fail the body: the handler
 // first skips the ids that are already stored, and then names every rejected item.
 type Item[T any] struct {
 	// ID is uuid.Nil when the id is missing or malformed; Errors then says so.
 	ID uuid.UUID
-	// SentID is the id as the client wrote it, for FieldError.ItemID.
+	// SentID is the id as the client wrote it, truncated to maxSentIDLength, for FieldError.ItemID.
 	SentID string
 	// Value is complete only when Errors is empty.
 	Value T
@@ -28,7 +32,7 @@ func (item *Item[T]) UnmarshalJSON(data []byte) error {
 	}
 	// decodeObject reports an id of the wrong type.
 	_ = json.Unmarshal(data, &identity)
-	item.SentID = identity.ID
+	item.SentID = fmt.Sprintf("%.*s", maxSentIDLength, identity.ID)
 	if id, err := uuid.Parse(identity.ID); err == nil {
 		item.ID = id
 	}

@@ -1,0 +1,3 @@
+import { buildApiServer } from '@/dev/backend/apiServer';
+
+export default buildApiServer;
