@@ -124,3 +124,77 @@ it('opens the system settings when the camera cannot be asked for again', async 
 
   expect(device.camera.permission.openSettingsCount).toBe(1);
 });
+
+describe('a recording mode', () => {
+  const emptyBox = buildBox('A-004');
+  const EMPTY_LABEL = buildBoxPayload(FARM_ID, emptyBox.qrToken);
+
+  async function openMode(name) {
+    const app = await openScanner({ snapshot: buildSnapshot({ boxes: [box, emptyBox] }) });
+    fireEvent.press(screen.getByRole('radio', { name }));
+    return { ...app, listItems: () => app.session.queueStore.getState().items };
+  }
+
+  function advanceUptime(durationMs) {
+    const uptimeMs = performance.now() + durationMs;
+    jest.spyOn(performance, 'now').mockReturnValue(uptimeMs);
+  }
+
+  it('queues a feeding and keeps the camera open', async () => {
+    const { scan, device, listItems } = await openMode('Feed');
+
+    await scan(LABEL);
+
+    await screen.findByText('1 fed');
+    expect(listItems()).toMatchObject([{ payload: { type: 'feeding', crabId: box.crab.id } }]);
+    expect(device.camera.isMounted()).toBe(true);
+    expect(device.haptics.signals).toEqual(['success']);
+  });
+
+  it('ignores a later scan of the same box', async () => {
+    const { scan, listItems } = await openMode('Moult check');
+    await scan(LABEL);
+    await screen.findByText('A-003 checked');
+    advanceUptime(2500);
+
+    await scan(LABEL);
+
+    await screen.findByText('A-003 was already scanned');
+    expect(listItems()).toHaveLength(1);
+  });
+
+  it('deletes the unsent item on Undo', async () => {
+    const { scan, api, listItems } = await openMode('Stock');
+    await scan(EMPTY_LABEL);
+
+    fireEvent.press(await screen.findByText('Undo'));
+
+    await screen.findByText('Scan of A-004 undone');
+    expect([...listItems(), ...api.storedItems]).toEqual([]);
+  });
+
+  it('records the box again after an undo', async () => {
+    const { scan, listItems } = await openMode('Feed');
+    await scan(LABEL);
+    fireEvent.press(await screen.findByText('Undo'));
+    await screen.findByText('Scan of A-003 undone');
+    advanceUptime(2500);
+
+    await scan(LABEL);
+
+    await screen.findByText('A-003 fed');
+    expect(listItems()).toHaveLength(1);
+  });
+
+  it.each([
+    ['Feed', 'A-004 is empty', EMPTY_LABEL],
+    ['Stock', 'A-003 is already occupied', LABEL],
+  ])('in %s mode, says "%s"', async (mode, message, label) => {
+    const { scan, listItems } = await openMode(mode);
+
+    await scan(label);
+
+    await screen.findByText(message);
+    expect(listItems()).toEqual([]);
+  });
+});
