@@ -9,8 +9,8 @@ export function isRejected(item: QueueItem): boolean {
 }
 
 /** Returns the time left in the item's undo window, or 0. */
-export function getSendDelayMs(item: QueueItem): number {
-  return Math.max(0, (item.sendAfter ?? 0) - performance.now());
+export function getSendDelayMs(item: QueueItem, uptimeMs = performance.now()): number {
+  return Math.max(0, (item.sendAfter ?? 0) - uptimeMs);
 }
 
 /** Whether data read at `revision` may lack an item that the server has stored or will store. */

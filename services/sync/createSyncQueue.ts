@@ -55,8 +55,16 @@ export function createSyncQueue(database: Database, userId: string) {
       store.setState({ items });
     },
 
-    /** Waits for changes in progress, so that an item being undone is never listed. */
-    listPendingItems: () => runExclusively(() => getItems().filter(isPending)),
+    /**
+     * Lists the pending items before the first open undo window. It reads the clock in turn with
+     * `undo`, so that no item is both listed and undone.
+     */
+    listDueItems: () =>
+      runExclusively(() => {
+        const items = getItems().filter(isPending);
+        const heldIndex = items.findIndex((item) => getSendDelayMs(item) > 0);
+        return heldIndex < 0 ? items : items.slice(0, heldIndex);
+      }),
 
     /** Appends `items` in one transaction. One that is already queued moves to the end. */
     append: (items: QueueItem[]) =>
@@ -92,7 +100,12 @@ export function createSyncQueue(database: Database, userId: string) {
 
     /** Deletes items whose undo window is still open. Returns false when it is too late. */
     async undo(itemIds: string[]): Promise<boolean> {
-      const deletedCount = await remove(itemIds, (item) => getSendDelayMs(item) > 0);
+      // One reading of the clock, so that a save is undone whole or not at all.
+      let uptimeMs: number | undefined;
+      const deletedCount = await remove(itemIds, (item) => {
+        uptimeMs ??= performance.now();
+        return getSendDelayMs(item, uptimeMs) > 0;
+      });
       return deletedCount > 0;
     },
 

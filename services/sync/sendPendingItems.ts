@@ -1,5 +1,4 @@
 import { LIMITS } from '@/domain/limits';
-import { getSendDelayMs } from '@/domain/queueItems';
 import { isRefusal } from '@/services/api/ApiError';
 import type { ApiClient } from '@/services/api/createApiClient';
 import type { QueueItem, Rejection } from '@/types/queue';
@@ -9,34 +8,36 @@ import type { SyncQueue } from './createSyncQueue';
 /** Far below the server's body limit, so that a request also completes on a weak signal. */
 const MAX_BATCH_CHARACTER_COUNT = 256_000;
 
+type ItemApi = Pick<ApiClient, 'postItems'>;
+
 /**
  * Sends pending items in order until none is due. Throws when the server cannot take them now,
  * and they stay queued.
  */
-export async function sendPendingItems(queue: SyncQueue, api: ApiClient): Promise<void> {
+export async function sendPendingItems(queue: SyncQueue, api: ItemApi): Promise<void> {
   for (;;) {
-    const batch = takeBatch(await queue.listPendingItems());
+    const batch = takeBatch(await queue.listDueItems());
     if (batch.length === 0) return;
     await sendBatch(batch, queue, api);
   }
 }
 
-/** Takes the leading due items that share a route and a farm. */
-function takeBatch(pendingItems: QueueItem[]): QueueItem[] {
+/** Takes the leading items that share a route and a farm. */
+function takeBatch(dueItems: QueueItem[]): QueueItem[] {
   const batch: QueueItem[] = [];
   let characterCount = 0;
-  for (const item of pendingItems.slice(0, LIMITS.batchItemCount)) {
+  for (const item of dueItems.slice(0, LIMITS.batchItemCount)) {
     const [first = item] = batch;
     characterCount += JSON.stringify(item.payload).length;
     const isOverSize = batch.length > 0 && characterCount > MAX_BATCH_CHARACTER_COUNT;
     if (item.kind !== first.kind || item.farmId !== first.farmId) break;
-    if (isOverSize || getSendDelayMs(item) > 0) break;
+    if (isOverSize) break;
     batch.push(item);
   }
   return batch;
 }
 
-async function sendBatch(batch: QueueItem[], queue: SyncQueue, api: ApiClient): Promise<void> {
+async function sendBatch(batch: QueueItem[], queue: SyncQueue, api: ItemApi): Promise<void> {
   const [first] = batch;
   if (!first) return;
   try {
