@@ -1,14 +1,9 @@
 import type { PropsWithChildren } from 'react';
-import {
-  RefreshControl,
-  StyleSheet,
-  useWindowDimensions,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { SCREEN_PADDING, spacing, useColors } from './theme';
+import { SCREEN_PADDING, spacing } from './theme';
+import { ThemedRefreshControl } from './ThemedRefreshControl';
 import { useBottomInset } from './useBottomInset';
 
 /** Room between the caret and the keyboard for the ActionBar and the field's error. */
@@ -27,7 +22,6 @@ export function ScrollBody({
   contentStyle,
   children,
 }: ScrollBodyProps) {
-  const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const paddingBottom = useBottomInset() + SCREEN_PADDING;
 
@@ -38,15 +32,7 @@ export function ScrollBody({
       style={styles.scrollView}
       contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
       refreshControl={
-        onRefresh && (
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={onRefresh}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.surface}
-          />
-        )
+        onRefresh && <ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
       }
     >
       {children}

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { differenceInMinutes, format } from 'date-fns';
 
+import { getData } from '../backend/apiClient';
 import { getRowName, type CrabPlan } from './planCrabs';
 import { getRationG, type SeedContext } from './seedCrabHistory';
 
@@ -120,6 +121,17 @@ async function seedTransfers(crabs: CrabPlan[], { worker, calendar }: SeedContex
   await worker.sendItems('/crab-transfers', transfers);
 }
 
+async function seedMotionlessCrabs(crabs: CrabPlan[], { owner, worker, calendar }: SeedContext) {
+  const body = { name: 'Not moving', colour: '#64748B', countsAlive: false };
+  const status = await getData(
+    owner.api.POST('/farms/{farmId}/statuses', { params: owner.params, body }),
+  );
+  await worker.sendItems(
+    '/status-events',
+    crabs.map(({ id }) => ({ crabId: id, statusId: status.id, at: calendar.getRecentTime(35) })),
+  );
+}
+
 /** Gives the active crabs the statuses, issues and rounds of a working day. */
 export async function seedCurrentState(crabs: CrabPlan[], context: SeedContext) {
   const sickCrabs = crabs.filter(({ box }) => OUTBREAK_BOX_CODES.includes(box.code));
@@ -137,5 +149,6 @@ export async function seedCurrentState(crabs: CrabPlan[], context: SeedContext) 
   await seedOutbreak(sickCrabs, context);
   await seedMoults(moultingCrabs, context);
   await seedFeedingRound(crabs, context);
+  await seedMotionlessCrabs(selectGroup(3).slice(-2), context);
   await seedTransfers(selectGroup(2).slice(0, 3), context);
 }

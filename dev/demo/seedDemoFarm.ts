@@ -6,7 +6,7 @@ import { DEMO_LOGINS } from './demoLogins';
 import { seedCrabHistory } from './seedCrabHistory';
 import { seedCurrentState } from './seedCurrentState';
 import { seedLayout } from './seedLayout';
-import { seedReadings } from './seedReadings';
+import { seedReadings, seedUntestedSystem } from './seedReadings';
 
 const RANDOM_SEED = 20_260_101;
 
@@ -24,6 +24,7 @@ export async function seedDemoFarm(backend: Backend) {
 
   await seedLayout(owner);
   await seedReadings(worker, calendar, random);
+  await seedUntestedSystem(owner, calendar);
   await seedCurrentState(await seedCrabHistory(context), context);
   return { owner, worker };
 }

@@ -4,6 +4,7 @@ import { differenceInMinutes } from 'date-fns';
 
 import type { ParameterType, WaterParameter, WaterSystem } from '@/types/api';
 
+import { getData } from '../backend/apiClient';
 import type { FarmClient, ItemInput } from '../backend/FarmClient';
 import { BIOFILTER_FAILURE_DAYS_AGO, HISTORY_DAY_COUNT, type Calendar } from './createCalendar';
 import type { Random } from './createRandom';
@@ -80,6 +81,13 @@ function listReadings(
       at: date.toISOString(),
     };
   });
+}
+
+/** Adds a system whose last test is two days old. */
+export async function seedUntestedSystem(owner: FarmClient, calendar: Calendar) {
+  const body = { name: 'Quarantine' };
+  await getData(owner.api.POST('/farms/{farmId}/systems', { params: owner.params, body }));
+  await owner.addReading('Salinity', 21, { systemName: body.name, at: calendar.getTime(2, 8) });
 }
 
 export async function seedReadings(worker: FarmClient, calendar: Calendar, random: Random) {

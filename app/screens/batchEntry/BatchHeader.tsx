@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,6 +18,7 @@ type Props = { activityType: BatchActivityType; batch: Batch };
 export function BatchHeader({ activityType, batch }: Props) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
+  const [isEditingAmount, setIsEditingAmount] = useState(false);
   const { staleBatch, voidExceptionCount } = batch;
 
   return (
@@ -51,7 +53,7 @@ export function BatchHeader({ activityType, batch }: Props) {
       {activityType === 'feeding' && (
         <>
           {batch.fedCrabs.length > 0 && <AlreadyFedNotice batch={batch} />}
-          <FeedAmountRow />
+          <FeedAmountRow isOpen={isEditingAmount} onOpenChange={setIsEditingAmount} />
         </>
       )}
     </View>

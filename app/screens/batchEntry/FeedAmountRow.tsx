@@ -1,5 +1,4 @@
 import { FormikProvider } from 'formik';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
@@ -13,16 +12,15 @@ import { useFormatter } from '@/context/useFormatter';
 import { useLastFeedAmount } from '@/context/useLastFeedAmount';
 import { toOptionalNumber } from '@/domain/parseDecimal';
 
-import { OptionRow } from './OptionRow';
+import { OptionRow, type OptionSheetProps } from './OptionRow';
 
 const schema = object({ grams: buildNumberSchema(FEED_RULES) });
 
 /** Shows and changes the amount that `useLastFeedAmount` returns. */
-export function FeedAmountRow() {
+export function FeedAmountRow({ isOpen, onOpenChange }: OptionSheetProps) {
   const { t } = useTranslation();
   const { formatGrams, formatNumber } = useFormatter();
   const { lastFeedAmountG, rememberFeedAmount } = useLastFeedAmount();
-  const [isOpen, setIsOpen] = useState(false);
   const label = t('rounds.feedAmount.label');
 
   const form = useForm({
@@ -31,14 +29,14 @@ export function FeedAmountRow() {
     async onSubmit(values, { resetForm }) {
       rememberFeedAmount(toOptionalNumber(values.grams));
       resetForm({ values });
-      setIsOpen(false);
+      onOpenChange(false);
     },
   });
 
   function openSheet() {
     const grams = lastFeedAmountG === undefined ? '' : formatNumber(lastFeedAmountG);
     if (!form.formik.dirty) form.formik.resetForm({ values: { grams } });
-    setIsOpen(true);
+    onOpenChange(true);
   }
 
   return (
@@ -51,7 +49,7 @@ export function FeedAmountRow() {
         }
         onPress={openSheet}
       />
-      <ActionSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={label}>
+      <ActionSheet isOpen={isOpen} onClose={() => onOpenChange(false)} title={label}>
         <FormikProvider value={form.formik}>
           <GramsField
             name="grams"

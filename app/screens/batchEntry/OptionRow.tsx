@@ -5,6 +5,9 @@ import { AppText } from '@/components/AppText';
 import { IconCircle } from '@/components/IconCircle';
 import { ListRow } from '@/components/ListRow';
 
+/** The state of the sheet that an option's row opens. */
+export type OptionSheetProps = { isOpen: boolean; onOpenChange(isOpen: boolean): void };
+
 type Props = { icon: IconName; label: string; value: string; onPress(): void };
 
 /** Shows a value that applies to every entry, and opens its editor. */

@@ -7,6 +7,8 @@ const KINDS = ['status', 'notEating', 'dead', 'skip'] as const;
 export function formatExceptionSummary(entries: BatchEntry[]): string {
   return KINDS.flatMap((kind) => {
     const count = entries.filter(({ exception }) => exception?.kind === kind).length;
-    return count > 0 ? [i18n.t(`rounds.counts.${kind}`, { count })] : [];
+    // No-break spaces keep a count on the same line as its words.
+    const text = i18n.t(`rounds.counts.${kind}`, { count }).replaceAll(' ', '\u00A0');
+    return count > 0 ? [text] : [];
   }).join(' · ');
 }

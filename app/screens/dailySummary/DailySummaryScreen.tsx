@@ -1,13 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyFarmState } from '@/app/screens/layout/EmptyFarmState';
 import { TabScreenFrame } from '@/app/shell/TabScreenFrame';
 import { InlineNotice } from '@/components/InlineNotice';
 import { SectionHeader } from '@/components/SectionHeader';
 import { StatGrid } from '@/components/StatGrid';
-import { SCREEN_PADDING, spacing, useColors } from '@/components/theme';
+import { SCREEN_PADDING, spacing } from '@/components/theme';
+import { ThemedRefreshControl } from '@/components/ThemedRefreshControl';
 import { useDailySummary } from '@/context/DailySummaryProvider';
 import { useFarm } from '@/context/FarmProvider';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
@@ -22,7 +23,6 @@ const FIGURES = ['liveCount', 'checkedCount', 'stockedTodayCount', 'emptyBoxCoun
 
 export function DailySummaryScreen() {
   const { t } = useTranslation();
-  const colors = useColors();
   const { crabs, alerts } = useDailySummary();
   const { isRefreshing, onRefresh } = usePullToRefresh();
   const hasBoxes = useFarm().boxesById.size > 0;
@@ -62,15 +62,7 @@ export function DailySummaryScreen() {
         // Otherwise a new alert would scroll the top of the header out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={onRefresh}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.surface}
-          />
-        }
+        refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
       />
     </TabScreenFrame>
   );

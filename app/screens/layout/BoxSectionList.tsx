@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { SCREEN_PADDING, useColors } from '@/components/theme';
+import { SCREEN_PADDING } from '@/components/theme';
+import { ThemedRefreshControl } from '@/components/ThemedRefreshControl';
 import { useBottomInset } from '@/components/useBottomInset';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
 import type { BoxSection } from '@/domain/boxSections';
@@ -41,7 +42,6 @@ export function BoxSectionList({
   initialBoxId,
   bottomPadding = SCREEN_PADDING,
 }: Props) {
-  const colors = useColors();
   const paddingBottom = useBottomInset() + bottomPadding;
   const { isRefreshing, onRefresh } = usePullToRefresh();
   const hasHeaders = renderSectionHeader !== undefined;
@@ -67,15 +67,7 @@ export function BoxSectionList({
       ListEmptyComponent={addPadding(emptyState)}
       contentContainerStyle={{ paddingBottom }}
       keyboardShouldPersistTaps="handled"
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={onRefresh}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.surface}
-        />
-      }
+      refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
     />
   );
 }

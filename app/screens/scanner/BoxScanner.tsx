@@ -18,6 +18,8 @@ export const NOTICE_DURATION_MS = 5000;
 
 type Props = {
   canSwitchFarm?: boolean;
+  /** Ignores every label, for as long as a sheet hides the result of a scan. */
+  isPaused?: boolean;
   /** Called once for each scanned box. A returned notice is shown over the camera. */
   onScanBox(box: Box, hasSwitchedFarm: boolean): Promise<Notice | void> | Notice | void;
   onTypeCode(): void;
@@ -28,7 +30,7 @@ function buildErrorNotice(error: unknown): Notice {
 }
 
 /** Scans box labels, and handles the permission and every label that names no box. */
-export function BoxScanner({ canSwitchFarm = false, onScanBox, onTypeCode }: Props) {
+export function BoxScanner({ canSwitchFarm = false, isPaused, onScanBox, onTypeCode }: Props) {
   const { t } = useTranslation();
   const { camera, haptics } = useServices().device;
   const { state: permissionState, request: requestPermission } = usePermission(camera.permission);
@@ -59,7 +61,7 @@ export function BoxScanner({ canSwitchFarm = false, onScanBox, onTypeCode }: Pro
   }
 
   async function handleScan(payload: string) {
-    if (isResolving.current || !isNewScan(payload)) return;
+    if (isPaused || isResolving.current || !isNewScan(payload)) return;
     isResolving.current = true;
     const result = (await processScan(payload)) ?? undefined;
     isResolving.current = false;

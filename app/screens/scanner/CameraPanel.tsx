@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,9 +35,22 @@ export function CameraPanel({ onScan, onError, onTypeCode, children }: Props) {
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [zoom, setZoom] = useState(0);
 
+  // A camera may keep the handler that it started with, which would record in an earlier mode.
+  const latestOnScan = useRef(onScan);
+  useLayoutEffect(() => {
+    latestOnScan.current = onScan;
+  });
+
   return (
     <View style={styles.panel}>
-      {isFocused && <Preview isTorchOn={isTorchOn} zoom={zoom} onScan={onScan} onError={onError} />}
+      {isFocused && (
+        <Preview
+          isTorchOn={isTorchOn}
+          zoom={zoom}
+          onScan={(payload) => latestOnScan.current(payload)}
+          onError={onError}
+        />
+      )}
       <View style={styles.frameArea}>
         <View style={styles.frame} />
       </View>

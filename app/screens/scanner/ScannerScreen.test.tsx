@@ -151,6 +151,38 @@ describe('a recording mode', () => {
     expect(device.haptics.signals).toEqual(['success']);
   });
 
+  it('records nothing while its options are being edited', async () => {
+    const { scan, listItems } = await openMode('Stock');
+    fireEvent.press(screen.getByText('Change'));
+
+    await scan(EMPTY_LABEL);
+
+    expect(listItems()).toEqual([]);
+  });
+
+  it('stocks with the lot that was set', async () => {
+    const { scan, listItems } = await openMode('Stock');
+    fireEvent.press(screen.getByText('Change'));
+    fireEvent.changeText(await screen.findByLabelText('Lot'), 'Lot 7');
+    fireEvent.press(screen.getByText('Done'));
+    await screen.findByText('Lot 7');
+
+    await scan(EMPTY_LABEL);
+
+    await screen.findByText('A-004 stocked');
+    expect(listItems()).toMatchObject([{ payload: { boxId: 'A-004', lot: 'Lot 7' } }]);
+  });
+
+  it('applies when the camera keeps the handler that it started with', async () => {
+    const { device } = await openScanner();
+    const { onScan } = device.camera.getProps();
+    fireEvent.press(screen.getByRole('radio', { name: 'Feed' }));
+
+    await act(async () => onScan(LABEL));
+
+    expect(await screen.findByText('A-003 fed')).toBeOnTheScreen();
+  });
+
   it('ignores a later scan of the same box', async () => {
     const { scan, listItems } = await openMode('Moult check');
     await scan(LABEL);

@@ -23,6 +23,8 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
   const [mode, setMode] = useState<(typeof MODES)[number]>('open');
   const [stockingValues, setStockingValues] = useState(INITIAL_STOCKING_VALUES);
   const { recordBox, countRecords } = useScanRecorder(stockingValues);
+  const [isEditingOptions, setIsEditingOptions] = useState(false);
+  const sheetProps = { isOpen: isEditingOptions, onOpenChange: setIsEditingOptions };
   const opensBox = mode === 'open';
 
   function openBox(box: Box, hasSwitchedFarm: boolean) {
@@ -35,9 +37,13 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
   const footer = (
     <ActionBar>
       <View style={styles.footer}>
-        {mode === 'feeding' && <FeedAmountRow />}
+        {mode === 'feeding' && <FeedAmountRow {...sheetProps} />}
         {mode === 'stocking' && (
-          <StockingOptionsRow values={stockingValues} onChange={setStockingValues} />
+          <StockingOptionsRow
+            {...sheetProps}
+            values={stockingValues}
+            onChange={setStockingValues}
+          />
         )}
         <View style={styles.captions}>
           <AppText variant="caption">{t('scanner.mode')}</AppText>
@@ -60,6 +66,7 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
   return (
     <StackScreenFrame title={t('scanner.title')} isFullWidth footer={footer}>
       <BoxScanner
+        isPaused={isEditingOptions}
         canSwitchFarm={opensBox}
         onScanBox={opensBox ? openBox : (box) => recordBox(mode, box)}
         onTypeCode={() => navigation.navigate('BoxSearch', { opensStatusSheet: opensBox })}

@@ -1,29 +1,27 @@
 import { FormikProvider } from 'formik';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SubmitButton } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
-import { OptionRow } from '@/app/screens/batchEntry/OptionRow';
+import { OptionRow, type OptionSheetProps } from '@/app/screens/batchEntry/OptionRow';
 import { StockingFields } from '@/app/screens/box/StockingFields';
 import { stockingSchema, type StockingValues } from '@/app/screens/box/stockingForm';
 import { ActionSheet } from '@/components/ActionSheet';
 import { useFormatter } from '@/context/useFormatter';
 import { toOptionalNumber } from '@/domain/parseDecimal';
 
-type Props = { values: StockingValues; onChange(values: StockingValues): void };
+type Props = OptionSheetProps & { values: StockingValues; onChange(values: StockingValues): void };
 
 /** Shows and changes the weight, sex and lot that each scanned box is stocked with. */
-export function StockingOptionsRow({ values, onChange }: Props) {
+export function StockingOptionsRow({ values, onChange, isOpen, onOpenChange }: Props) {
   const { t } = useTranslation();
   const { formatGrams } = useFormatter();
-  const [isOpen, setIsOpen] = useState(false);
   const form = useForm({
     initialValues: values,
     schema: stockingSchema,
     async onSubmit(nextValues) {
       onChange(nextValues);
-      setIsOpen(false);
+      onOpenChange(false);
     },
   });
 
@@ -41,9 +39,9 @@ export function StockingOptionsRow({ values, onChange }: Props) {
         icon="plus"
         label={label}
         value={parts.filter(Boolean).join(' · ') || t('scanner.noStockingOptions')}
-        onPress={() => setIsOpen(true)}
+        onPress={() => onOpenChange(true)}
       />
-      <ActionSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={label}>
+      <ActionSheet isOpen={isOpen} onClose={() => onOpenChange(false)} title={label}>
         <FormikProvider value={form.formik}>
           <StockingFields />
           <SubmitButton form={form} label={t('common.done')} />
