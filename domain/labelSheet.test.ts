@@ -1,4 +1,10 @@
-import { fitCaption, getSheetGeometry, LABEL_FORMATS, locateLabel, PAGE_MARGIN } from './labelSheet';
+import {
+  fitCaption,
+  getSheetGeometry,
+  LABEL_FORMATS,
+  locateLabel,
+  PAGE_MARGIN,
+} from './labelSheet';
 
 const SMALL = getSheetGeometry({ paper: 'a4', size: 'small' });
 
@@ -16,6 +22,12 @@ describe('locateLabel', () => {
 describe('fitCaption', () => {
   it('keeps a short code on one line at the largest size', () => {
     expect(fitCaption('A-003', SMALL)).toEqual({ lines: ['A-003'], fontSize: 15 });
+  });
+
+  it('breaks a long code between words', () => {
+    const { lines } = fitCaption('Northern quarantine rack West-001', SMALL);
+
+    expect(lines).toEqual(['Northern quarantine', 'rack West-001']);
   });
 
   it('fits the longest code of wide letters on two lines', () => {

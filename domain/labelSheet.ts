@@ -1,5 +1,3 @@
-import { splitIntoChunks } from './splitIntoChunks';
-
 /** All lengths in this module are points (1/72 inch). */
 const PAPERS = {
   a4: { width: 595, height: 842 },
@@ -56,10 +54,20 @@ export function locateLabel(index: number, geometry: SheetGeometry) {
 /** Lays a box code out on one line or two, whichever allows the larger font. */
 export function fitCaption(code: string, geometry: SheetGeometry) {
   const characters = [...code.normalize('NFC')];
-  const halves = splitIntoChunks(characters, Math.ceil(characters.length / 2));
+  const breakIndex = findBreakIndex(characters);
   const oneLine = fitLines([characters], geometry);
-  const twoLines = fitLines(halves, geometry);
+  const twoLines = fitLines(
+    [characters.slice(0, breakIndex), characters.slice(breakIndex)],
+    geometry,
+  );
   return twoLines.fontSize > oneLine.fontSize ? twoLines : oneLine;
+}
+
+/** Returns the index after a space in the middle third of `characters`, or else the middle. */
+function findBreakIndex(characters: string[]): number {
+  const thirdLength = Math.floor(characters.length / 3);
+  const spaceIndex = characters.lastIndexOf(' ', 2 * thirdLength);
+  return spaceIndex >= thirdLength ? spaceIndex + 1 : Math.ceil(characters.length / 2);
 }
 
 function fitLines(lines: string[][], { labelWidth, captionHeight, maxFontSize }: SheetGeometry) {
@@ -69,7 +77,7 @@ function fitLines(lines: string[][], { labelWidth, captionHeight, maxFontSize }:
     (labelWidth - 2 * LABEL_PADDING) / widthEm,
     captionHeight / lines.length / CAPTION_LINE_HEIGHT,
   );
-  return { lines: lines.map((characters) => characters.join('')), fontSize };
+  return { lines: lines.map((characters) => characters.join('').trim()), fontSize };
 }
 
 /** An upper bound for bold sans-serif text, since the printing engine's font is not known. */

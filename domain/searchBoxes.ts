@@ -1,5 +1,7 @@
 import type { Box } from '@/types/api';
 
+import { foldText } from './foldText';
+
 /** The forms of "Bể 1-003": `compact` "be1003", `short` "be13" and `tokens` "be 1 3". */
 type SearchKey = { compact: string; short: string; tokens: string };
 
@@ -34,12 +36,7 @@ export function searchBoxes(boxes: Box[], query: string): Box[] {
 }
 
 function buildSearchKey(text: string): SearchKey {
-  const plainText = text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/đ/g, 'd');
-  const tokens = plainText.match(/\d+|[^\d\s\u2010-\u2015-]+/g) ?? [];
+  const tokens = foldText(text).match(/\d+|[^\d\s\u2010-\u2015-]+/g) ?? [];
   const shortTokens = tokens.map((token) => token.replace(/^0+(?=\d)/, ''));
   return { compact: tokens.join(''), short: shortTokens.join(''), tokens: shortTokens.join(' ') };
 }

@@ -11,11 +11,7 @@ export const layout = {
   showOverview: 'Show overview',
   showTiles: 'Show tiles',
   showBlockAsTiles: 'Show {{firstCode}} to {{lastCode}} as tiles',
-  water: {
-    old: 'Over a day old',
-    otherCount_one: '{{count}} more',
-    otherCount_other: '{{count}} more',
-  },
+  oldReading: 'Over a day old',
   emptyFarm: {
     title: 'Set up your boxes',
     text: 'Name a row and say how many boxes it holds. Each box gets its own code and QR label.',
@@ -62,7 +58,7 @@ export const layout = {
     },
     stocking: {
       title: 'Next: stock your crabs',
-      text: 'Fill a row in one go, or tap a box to stock just that one.',
+      text: 'Record the crabs of a whole row in one go.',
       action: 'Stock boxes',
     },
     reading: {

@@ -10,6 +10,7 @@ export const rows = {
   addBoxes: 'Add boxes',
   moveUp: 'Move row {{name}} up',
   moveDown: 'Move row {{name}} down',
+  details: 'Row details',
   noWaterSystem: 'No water system',
   deletedTitle: 'This row no longer exists',
   noBoxesTitle: 'This row has no boxes',

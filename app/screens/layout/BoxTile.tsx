@@ -16,7 +16,8 @@ type Props = { tile: Tile; onPress(boxId: string): void; onLongPress?(boxId: str
 export function BoxTile({ tile, onPress, onLongPress }: Props) {
   const styles = useStyles();
   const { boxId, code, label, color, icon, isSelected } = tile;
-  const textColor = color ? 'text' : 'textSecondary';
+  const restingTextColor = color ? 'text' : 'textSecondary';
+  const textColor = isSelected ? 'onBrand' : restingTextColor;
   const statusStyle = color
     ? { borderColor: color, backgroundColor: withAlpha(color, STATUS_FILL_ALPHA) }
     : styles.empty;
@@ -73,7 +74,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.card,
   },
   empty: { borderColor: colors.emptyBox, backgroundColor: colors.emptyBox },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  // A solid fill, since a tint could be mistaken for a status colour.
+  selected: { backgroundColor: colors.selected },
   line: { flexDirection: 'row' },
   shrinking: { flexShrink: 1 },
   digits: { flexShrink: 0 },
@@ -101,5 +103,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.controlBorder,
     backgroundColor: colors.background,
   },
-  checked: { borderColor: colors.primary, backgroundColor: colors.primary },
+  checked: { borderColor: colors.background, backgroundColor: colors.primary },
 }));

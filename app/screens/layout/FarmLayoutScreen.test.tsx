@@ -106,7 +106,7 @@ describe('row header', () => {
 
     await renderLayout(buildSnapshot({ rows, latestReadings }));
 
-    expect(screen.getAllByText(/^Main system: pH 9\.50 · Out of range/)).toHaveLength(1);
+    expect(screen.getAllByText(/^pH 9\.50 · Out of range/)).toHaveLength(1);
   });
 
   it('omits the owner’s actions for a worker', async () => {

@@ -18,6 +18,7 @@ import { NoMatchState } from './NoMatchState';
 import { OverviewGrid } from './OverviewGrid';
 import { RowActionSheet } from './RowActionSheet';
 import { RowHeader } from './RowHeader';
+import { RowWaterBadge } from './RowWaterBadge';
 import { SelectionBar } from './SelectionBar';
 import { SelectionHeader } from './SelectionHeader';
 import { SetupStepCard } from './SetupStepCard';
@@ -79,7 +80,14 @@ export function FarmLayoutScreen() {
   function renderSectionHeader(rowId: string) {
     if (!isSelecting) return <RowHeader rowId={rowId} onPress={() => setActionRowId(rowId)} />;
     const section = findById(sections, rowId);
-    return section ? <SelectionHeader section={section} selection={selection} /> : null;
+    const systemId = findById(rows, rowId)?.waterSystemId;
+    // The badge stays, so that the tiles do not move when a long press starts the selection.
+    return (
+      <>
+        {section && <SelectionHeader section={section} selection={selection} />}
+        {!!systemId && <RowWaterBadge systemId={systemId} />}
+      </>
+    );
   }
 
   const listOptions: BoxSectionListOptions = {

@@ -37,7 +37,7 @@ export function OverviewBlock({ cellColors, grid, label, onPressCell }: Props) {
       style={({ pressed }) => [styles.block, pressed && styles.pressed]}
     >
       <View style={styles.cells}>
-        <Svg width={grid.columnCount * grid.pitch} height={lineCount * grid.pitch}>
+        <Svg width={grid.columnCount * grid.cellWidth} height={lineCount * grid.cellHeight}>
           {buildCellPaths(cellColors, grid).map(({ color, path }) => (
             <Path key={color} d={path} fill={color} />
           ))}

@@ -9,11 +9,11 @@ import type { Box } from '@/types/api';
 
 import { BoxSectionList, type BoxSectionListOptions } from './BoxSectionList';
 import { OverviewBlock } from './OverviewBlock';
+import { fitCellGrid } from './overviewCells';
 import { useContentWidth } from './useContentWidth';
 
 const DEFAULT_COLUMN_COUNT = 20;
 const LINES_PER_BLOCK = 10;
-const MAX_CELL_PITCH = 28;
 /** The status of a new crab is the normal one, and is drawn pale so that the others stand out. */
 const INITIAL_STATUS_ALPHA = 0.42;
 
@@ -57,12 +57,11 @@ export function OverviewGrid({ filter, onPressBox, sections, ...listOptions }: P
 
   function renderBlock(boxIds: string[], rowId: string) {
     const boxes = boxIds.flatMap((boxId) => boxesById.get(boxId) ?? []);
-    const columnCount = getColumnCount(rowId);
     const codes = { firstCode: boxes[0]?.code ?? '', lastCode: boxes.at(-1)?.code ?? '' };
     return (
       <OverviewBlock
         cellColors={boxes.map(getCellColor)}
-        grid={{ columnCount, pitch: Math.min(width / columnCount, MAX_CELL_PITCH) }}
+        grid={fitCellGrid(getColumnCount(rowId), width)}
         label={t('layout.showBlockAsTiles', codes)}
         onPressCell={(cellIndex) => openCell(boxes, cellIndex)}
       />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { bandIcons, bandTones } from '@/components/BandBadge';
+import { bandTones } from '@/components/BandBadge';
 import { ToneBadge } from '@/components/ToneBadge';
 import { useFarm } from '@/context/FarmProvider';
 import { useNow } from '@/context/useNow';
@@ -15,12 +15,12 @@ export function RowWaterBadge({ systemId }: { systemId: string }) {
   const [worst, ...others] = systemState?.readingsOutsideTarget ?? [];
   if (!worst) return null;
 
-  const { system, parameter, reading, band, isOld } = worst;
+  const { parameter, reading, band, isOld } = worst;
   const parts = [
-    `${system.name}: ${parameter.name} ${formatReading(reading.value, parameter)}`,
+    `${parameter.name} ${formatReading(reading.value, parameter)}`,
     t(`water.bands.${band}`),
-    isOld && t('layout.water.old'),
-    others.length > 0 && t('layout.water.otherCount', { count: others.length }),
+    isOld && t('layout.oldReading'),
+    others.length > 0 && `+${others.length}`,
   ];
 
   return (
@@ -28,7 +28,7 @@ export function RowWaterBadge({ systemId }: { systemId: string }) {
       <ToneBadge
         label={parts.filter(Boolean).join(' · ')}
         tone={bandTones[band]}
-        icon={bandIcons[band]}
+        icon="water-alert"
       />
     </View>
   );

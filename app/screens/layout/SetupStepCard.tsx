@@ -56,6 +56,8 @@ const useStyles = makeStyles(({ colors }) => ({
     marginTop: spacing.sm,
     padding: 14,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.primaryTint,
   },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, marginTop: spacing.sm },

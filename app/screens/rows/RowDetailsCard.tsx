@@ -21,7 +21,7 @@ export function RowDetailsCard({ row }: { row: Row }) {
   return (
     <ListRow
       variant="card"
-      title={t('layout.rowTitle', { name: row.name })}
+      title={t('rows.details')}
       subtitle={details.filter(Boolean).join(' · ')}
       leading={<IconCircle icon="view-grid-outline" tone="primary" />}
       trailing={
