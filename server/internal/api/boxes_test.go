@@ -76,6 +76,7 @@ func TestCreateBoxesGivesEachBoxItsOwnQRToken(t *testing.T) {
 func TestCreateBoxesRejectsBoxesPastTheLimit(t *testing.T) {
 	t.Parallel()
 	f := newCrabFixture(t)
+	f.server.PreventReuse()
 	f.server.Execute(`INSERT INTO boxes (farm_id, id, row_id, code, code_prefix_key, code_number, position, qr_token, revision)
 		SELECT $1, gen_random_uuid(), $2, 'A-' || number, 'a', number, number, '', 1 FROM generate_series(4, 49999) AS number`, f.ID, f.rowID)
 

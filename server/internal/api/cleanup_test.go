@@ -14,9 +14,12 @@ import (
 func TestCleanupDeletesOnlyExpiredRecords(t *testing.T) {
 	t.Parallel()
 	server := testutil.NewServer(t)
+	requestResetCode(server, server.CreateAccount().Email)
 	server.CreateFarm().CreateInvite()
 	server.Clock.Advance(91 * 24 * time.Hour)
-	server.CreateFarm().CreateInvite()
+	farm := server.CreateFarm()
+	farm.CreateInvite()
+	requestResetCode(server, farm.Owner.Email)
 
 	require.NoError(t, server.Store.DeleteExpiredRecords(t.Context()))
 

@@ -28,7 +28,7 @@ type farmRecords struct {
 func createFarmRecords(server *testutil.Server) *farmRecords {
 	farm := server.CreateFarm()
 	r := &farmRecords{Farm: farm, worker: server.AddWorker(farm), inviteCode: farm.CreateInvite()}
-	r.spareRefreshToken = server.SignIn(r.worker.Email).Tokens.RefreshToken
+	r.spareRefreshToken = server.CreateAccount().Tokens.RefreshToken
 	farm.Owner.Post(farm.BuildPath("/rows"), testutil.Object{"name": "A", "boxCount": 2}).RequireSuccess()
 	r.emptyRowID = testutil.Decode[gen.Row](farm.Owner.Post(farm.BuildPath("/rows"), testutil.Object{"name": "B"})).ID
 

@@ -228,6 +228,7 @@ func TestExportThatFailsMidStreamBreaksTheConnection(t *testing.T) {
 	f := newWaterFixture(t)
 	f.CreateRow("A", 200)
 	f.CreateRow("B", 200)
+	f.server.PreventReuse()
 	f.server.Execute("ALTER TABLE water_readings RENAME TO missing_readings")
 
 	response, err := http.DefaultClient.Do(f.Owner.NewRequest(http.MethodGet, f.BuildPath("/export"), nil))

@@ -6,6 +6,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"brackish/server/internal/domain"
@@ -65,8 +66,10 @@ func TestThirtyWorkersSignInFromOneAddress(t *testing.T) {
 	t.Parallel()
 	server := testutil.NewServer(t)
 
-	for range 30 {
-		email := server.CreateAccount().Email
+	for index := range 30 {
+		email := fmt.Sprintf("worker%d@example.com", index)
+		signUp(server, email, testutil.Password).RequireSuccess()
+		verifyEmail(server, email, server.ReadMailCode()).RequireSuccess()
 		signIn(server, email, "mistyped password").RequireStatus(http.StatusUnauthorized)
 		signIn(server, email, testutil.Password).RequireSuccess()
 	}
@@ -75,13 +78,42 @@ func TestThirtyWorkersSignInFromOneAddress(t *testing.T) {
 func TestAddressLimitIgnoresUntrustedForwardedFor(t *testing.T) {
 	t.Parallel()
 	server := testutil.NewServer(t)
-	for index := range 300 {
-		verifyEmail(server, fmt.Sprintf("user%d@example.com", index), "wrong").RequireStatus(http.StatusUnprocessableEntity)
-	}
-	request := server.Anonymous.NewRequest(http.MethodPost, "/auth/verify", testutil.Object{"email": newEmail, "code": "wrong"})
-	request.Header.Set("X-Forwarded-For", "203.0.113.1")
+	exhaustAddressLimit(server, "203.0.113.1")
 
-	server.Anonymous.SendRequest(request).RequireStatus(http.StatusTooManyRequests)
+	verifyEmailFrom(server, "203.0.113.2").RequireStatus(http.StatusTooManyRequests)
+}
+
+func TestAddressLimitCountsEachClientOfATrustedProxy(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t).StartSecondInstance("127.0.0.1", "::1")
+	exhaustAddressLimit(server, "203.0.113.1")
+
+	verifyEmailFrom(server, "203.0.113.2").RequireStatus(http.StatusUnprocessableEntity)
+	// The proxy appends the client's address to the header that the client sent.
+	verifyEmailFrom(server, "203.0.113.2, 203.0.113.1").RequireStatus(http.StatusTooManyRequests)
+}
+
+func TestAddressLimitCoversAnIPv6Subnet(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t).StartSecondInstance("127.0.0.1", "::1")
+	exhaustAddressLimit(server, "2001:db8::1")
+
+	verifyEmailFrom(server, "2001:db8::2").RequireStatus(http.StatusTooManyRequests)
+}
+
+// verifyEmailFrom names a new account each time, so that only the address's limit applies.
+func verifyEmailFrom(server *testutil.Server, forwardedFor string) *testutil.Reply {
+	body := testutil.Object{"email": uuid.NewString() + "@example.com", "code": "wrong"}
+	request := server.Anonymous.NewRequest(http.MethodPost, "/auth/verify", body)
+	request.Header.Set("X-Forwarded-For", forwardedFor)
+	return server.Anonymous.SendRequest(request)
+}
+
+// exhaustAddressLimit sends the first and the last of the 300 requests that an address is allowed.
+func exhaustAddressLimit(server *testutil.Server, forwardedFor string) {
+	verifyEmailFrom(server, forwardedFor).RequireStatus(http.StatusUnprocessableEntity)
+	server.Execute("UPDATE rate_limits SET request_count = request_count + 298")
+	verifyEmailFrom(server, forwardedFor).RequireStatus(http.StatusUnprocessableEntity)
 }
 
 func TestCodeMailsAreLimitedForEachAccount(t *testing.T) {

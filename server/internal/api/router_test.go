@@ -1,6 +1,8 @@
 package api_test
 
 import (
+	"errors"
+	"io"
 	"net/http"
 	"strings"
 	"testing"
@@ -60,6 +62,7 @@ func TestDatabaseOutageAnswersUnavailableUntilItEnds(t *testing.T) {
 	t.Parallel()
 	server := testutil.NewServer(t)
 	account := server.CreateAccount()
+	server.PreventReuse()
 	var name string
 	require.NoError(t, server.DB.QueryRowContext(t.Context(), "SELECT current_database()").Scan(&name))
 
@@ -71,4 +74,22 @@ func TestDatabaseOutageAnswersUnavailableUntilItEnds(t *testing.T) {
 	require.NoError(t, testutil.ExecuteAsAdmin("ALTER DATABASE "+name+" ALLOW_CONNECTIONS true"))
 	account.Get("/me").RequireSuccess()
 	server.Anonymous.Get("/healthz").RequireSuccess()
+}
+
+func TestRepliesAreCompressedOnRequest(t *testing.T) {
+	t.Parallel()
+	f := newCrabFixture(t)
+
+	for _, path := range []string{"/snapshot", "/production/export?period=month&date=2026-06-15"} {
+		expected := f.Owner.Get(f.BuildPath("%s", path)).Body
+
+		// The default client asks for gzip and decodes it.
+		response, err := http.DefaultClient.Do(f.Owner.NewRequest(http.MethodGet, f.BuildPath("%s", path), nil))
+
+		require.NoError(t, err)
+		actual, err := io.ReadAll(response.Body)
+		require.NoError(t, errors.Join(err, response.Body.Close()))
+		assert.True(t, response.Uncompressed, path)
+		assert.Equal(t, expected, actual, path)
+	}
 }

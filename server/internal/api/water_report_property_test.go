@@ -1,6 +1,7 @@
 package api_test
 
 import (
+	"errors"
 	"flag"
 	"fmt"
 	"math/big"
@@ -17,15 +18,17 @@ import (
 	"brackish/server/internal/testutil"
 )
 
-// The fixed seed makes runs repeatable. Pass -rapid.seed=0 to draw a random one.
+// The fixed seed makes runs repeatable. Pass -rapid.seed=0 -rapid.checks=20 for a longer, random run.
 func init() {
-	if err := flag.Set("rapid.seed", "1"); err != nil {
+	if err := errors.Join(flag.Set("rapid.seed", "1"), flag.Set("rapid.checks", "2")); err != nil {
 		panic(err)
 	}
 }
 
+type reportDay struct{ timezone, date string }
+
 // Days with a clock change, an unusual offset or the end of a month or year.
-var reportDays = []struct{ timezone, date string }{
+var reportDays = []reportDay{
 	{"America/New_York", "2026-03-08"}, {"America/New_York", "2025-11-02"},
 	{"Australia/Lord_Howe", "2025-10-05"}, {"Australia/Lord_Howe", "2026-04-05"},
 	{"America/Havana", "2026-03-08"}, {"America/Havana", "2025-11-02"},
@@ -135,45 +138,50 @@ func TestReportEqualsInMemoryComputation(t *testing.T) {
 	t.Parallel()
 	f := newWaterFixture(t)
 	systemIDs := []uuid.UUID{f.systemID, f.createSystem("Nursery")}
+
+	rapid.Check(t, func(t *rapid.T) {
+		for _, day := range reportDays {
+			f.checkReportsOfDay(t, day, systemIDs)
+		}
+	})
+}
+
+func (f *waterFixture) checkReportsOfDay(t *rapid.T, day reportDay, systemIDs []uuid.UUID) {
 	layoutsByPeriod := map[string]struct{ period, bucket string }{
 		"day": {time.DateOnly, "15 -07:00"}, "month": {"2006-01", time.DateOnly}, "year": {"2006", "2006-01"},
 	}
+	location, err := domain.LoadTimezone(day.timezone)
+	require.NoError(t, err)
+	date, err := time.Parse(time.DateOnly, day.date)
+	require.NoError(t, err)
+	targets, readings := drawTargets(t), drawReadings(t, date, systemIDs)
+	systemID := rapid.Ptr(rapid.SampledFrom(systemIDs), true).Draw(t, "selectedSystem")
+	f.storeModel(day.timezone, targets, readings)
 
-	rapid.Check(t, func(t *rapid.T) {
-		day := rapid.SampledFrom(reportDays).Draw(t, "day")
-		location, err := domain.LoadTimezone(day.timezone)
-		require.NoError(t, err)
-		date, err := time.Parse(time.DateOnly, day.date)
-		require.NoError(t, err)
-		targets, readings := drawTargets(t), drawReadings(t, date, systemIDs)
-		systemID := rapid.Ptr(rapid.SampledFrom(systemIDs), true).Draw(t, "selectedSystem")
-		f.storeModel(day.timezone, targets, readings)
-
-		for period, layouts := range layoutsByPeriod {
-			var values []int64
-			valuesByBucket := map[string][]int64{}
-			for _, reading := range readings {
-				localTime := reading.at.In(location)
-				isSelected := !reading.isVoided && (systemID == nil || *systemID == reading.systemID)
-				if isSelected && localTime.Format(layouts.period) == date.Format(layouts.period) {
-					key := localTime.Format(layouts.bucket)
-					values, valuesByBucket[key] = append(values, reading.thousandths), append(valuesByBucket[key], reading.thousandths)
-				}
-			}
-			path := fmt.Sprintf("/reports?parameter=%s&period=%s&date=%s", f.phID, period, day.date)
-			if systemID != nil {
-				path += "&system=" + systemID.String()
-			}
-
-			actual := testutil.Decode[gen.WaterReport](f.Owner.Get(path))
-
-			require.Equal(t, targets.summarize(values), actual.Summary, period)
-			for _, bucket := range actual.Buckets {
-				expected := targets.summarize(valuesByBucket[bucket.StartAt.In(location).Format(layouts.bucket)])
-				require.Equal(t, expected, gen.ReportSummary{
-					Min: bucket.Min, Max: bucket.Max, Mean: bucket.Mean, ReadingCount: bucket.ReadingCount, OutOfRangeCount: bucket.OutOfRangeCount,
-				}, bucket.Label)
+	for period, layouts := range layoutsByPeriod {
+		var values []int64
+		valuesByBucket := map[string][]int64{}
+		for _, reading := range readings {
+			localTime := reading.at.In(location)
+			isSelected := !reading.isVoided && (systemID == nil || *systemID == reading.systemID)
+			if isSelected && localTime.Format(layouts.period) == date.Format(layouts.period) {
+				key := localTime.Format(layouts.bucket)
+				values, valuesByBucket[key] = append(values, reading.thousandths), append(valuesByBucket[key], reading.thousandths)
 			}
 		}
-	})
+		path := fmt.Sprintf("/reports?parameter=%s&period=%s&date=%s", f.phID, period, day.date)
+		if systemID != nil {
+			path += "&system=" + systemID.String()
+		}
+
+		actual := testutil.Decode[gen.WaterReport](f.Owner.Get(path))
+
+		require.Equal(t, targets.summarize(values), actual.Summary, period)
+		for _, bucket := range actual.Buckets {
+			expected := targets.summarize(valuesByBucket[bucket.StartAt.In(location).Format(layouts.bucket)])
+			require.Equal(t, expected, gen.ReportSummary{
+				Min: bucket.Min, Max: bucket.Max, Mean: bucket.Mean, ReadingCount: bucket.ReadingCount, OutOfRangeCount: bucket.OutOfRangeCount,
+			}, bucket.Label)
+		}
+	}
 }

@@ -132,6 +132,7 @@ func TestReadingsExportEscapesFormulasAndKeepsNegativeNumbers(t *testing.T) {
 func TestExportThatFailsBeforeItsFirstRowAnswersWithAnError(t *testing.T) {
 	t.Parallel()
 	f := newWaterFixture(t)
+	f.server.PreventReuse()
 	f.server.Execute("ALTER TABLE water_readings RENAME TO missing_readings")
 
 	reply := f.requestReport("/reports/readings-export", "day", "2026-06-15")

@@ -84,7 +84,7 @@ func (c *Client) NewRequest(method, path string, body any) *http.Request {
 func (c *Client) SendRequest(request *http.Request) *Reply {
 	t := c.server.t
 	t.Helper()
-	response, err := c.server.httpServer.Client().Do(request)
+	response, err := c.server.httpClient.Do(request)
 	require.NoError(t, err)
 	defer response.Body.Close()
 	body, err := io.ReadAll(response.Body)

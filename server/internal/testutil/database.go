@@ -10,46 +10,48 @@ import (
 	"log"
 	"net/url"
 	"os"
+	"runtime/debug"
 	"strings"
-	"sync"
+	"sync/atomic"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/stretchr/testify/require"
 
 	"brackish/server/internal/domain"
 	"brackish/server/internal/store"
 )
 
-// One statement empties every table, so foreign keys are checked only after all rows are gone.
-const deleteAllRows = `
-	DO $$ BEGIN EXECUTE (
-		SELECT 'WITH ' || string_agg(format('%I AS (DELETE FROM %I)', tablename || '_rows', tablename), ', ') || ' SELECT 1'
-		FROM pg_tables WHERE schemaname = current_schema() AND tablename <> 'goose_db_version');
-	END $$`
+// A database is named brackish_test_<runID>_<number>. Its run holds an advisory lock on runID,
+// which PostgreSQL releases when the process ends, so an obtainable lock marks an unused database.
+const selectUnusedDatabasesSQL = `
+	SELECT datname FROM pg_database, substring(datname FROM '^brackish_test_([a-z2-7]{26})_\d+$') AS run_id
+	WHERE pg_try_advisory_lock(hashtextextended(run_id, 0))`
 
-const listColumns = `
-	SELECT string_agg(relname || '.' || attname, ' ' ORDER BY relname, attname)
-	FROM pg_class c JOIN pg_attribute ON attrelid = c.oid WHERE relnamespace = current_schema()::regnamespace`
+// The heap is small, so the default of 100 would start a collection every few requests.
+const garbageCollectionPercent = 400
 
-// databases are reused by later tests, since DROP DATABASE waits for a checkpoint.
-var databases struct {
-	mutex        sync.Mutex
-	createdNames []string
-	idleNames    []string
-}
+var (
+	runID         = strings.ToLower(rand.Text())
+	databaseCount atomic.Int64
+)
 
-// RunWithDatabase is the TestMain of a package that calls NewServer. It drops the tests' databases.
+// RunWithDatabase is the TestMain of a package that calls NewServer. It drops the databases of
+// this run, and those that a killed run has left.
 func RunWithDatabase(m *testing.M) {
-	if err := ExecuteAsAdmin("SELECT 1"); err != nil {
+	debug.SetGCPercent(garbageCollectionPercent)
+	ctx := context.Background()
+	connection, err := connectAsAdmin(ctx)
+	if err != nil {
 		log.Fatalf("tests need PostgreSQL at DATABASE_URL: %v", err)
 	}
+	if _, err := connection.Exec(ctx, "SELECT pg_advisory_lock(hashtextextended($1, 0))", runID); err != nil {
+		log.Fatalf("lock runID %s: %v", runID, err)
+	}
 	exitCode := m.Run()
-	for _, name := range databases.createdNames {
-		if err := ExecuteAsAdmin("DROP DATABASE IF EXISTS " + name + " WITH (FORCE)"); err != nil {
-			log.Printf("drop database %s: %v", name, err)
-			exitCode = 1
-		}
+	closeIdleInstances()
+	// This connection obtains its own lock again, so its databases count as unused.
+	if err := dropUnusedDatabases(ctx, connection); err != nil {
+		log.Fatalf("drop test databases: %v", err)
 	}
 	os.Exit(exitCode)
 }
@@ -57,11 +59,7 @@ func RunWithDatabase(m *testing.M) {
 // ExecuteAsAdmin runs statement on a connection outside every test's database.
 func ExecuteAsAdmin(statement string) error {
 	ctx := context.Background()
-	adminURL, err := buildDatabaseURL("postgres")
-	if err != nil {
-		return err
-	}
-	connection, err := pgx.Connect(ctx, adminURL)
+	connection, err := connectAsAdmin(ctx)
 	if err != nil {
 		return err
 	}
@@ -70,70 +68,41 @@ func ExecuteAsAdmin(statement string) error {
 	return err
 }
 
-// acquireDatabase returns the URL of an empty, migrated database that only this test uses.
-func acquireDatabase(t testing.TB) string {
-	t.Helper()
-	name, isNew := takeDatabaseName()
+func dropUnusedDatabases(ctx context.Context, connection *pgx.Conn) error {
+	rows, _ := connection.Query(ctx, selectUnusedDatabasesSQL) // CollectRows returns the error.
+	names, err := pgx.CollectRows(rows, pgx.RowTo[string])
+	for _, name := range names {
+		_, dropErr := connection.Exec(ctx, "DROP DATABASE IF EXISTS "+name+" WITH (FORCE)")
+		err = errors.Join(err, dropErr)
+	}
+	return err
+}
+
+// createDatabase returns the URL of a new, migrated database.
+func createDatabase() (string, error) {
+	name := fmt.Sprintf("brackish_test_%s_%d", runID, databaseCount.Add(1))
+	for _, statement := range []string{"CREATE DATABASE " + name, "ALTER DATABASE " + name + " SET synchronous_commit = off"} {
+		if err := ExecuteAsAdmin(statement); err != nil {
+			return "", err
+		}
+	}
 	databaseURL, err := buildDatabaseURL(name)
-	require.NoError(t, err)
-	if isNew {
-		require.NoError(t, createDatabase(name, databaseURL))
-	}
-	ctx := context.Background()
-	connection, err := pgx.Connect(ctx, databaseURL)
-	require.NoError(t, err)
-	defer connection.Close(ctx)
-	var migratedColumns string
-	require.NoError(t, connection.QueryRow(ctx, listColumns).Scan(&migratedColumns))
-	t.Cleanup(func() { require.NoError(t, releaseDatabase(name, databaseURL, migratedColumns)) })
-	return databaseURL
-}
-
-// releaseDatabase empties a database and offers it to later tests, unless its tables were altered.
-func releaseDatabase(name, databaseURL, migratedColumns string) error {
-	ctx := context.Background()
-	connection, err := pgx.Connect(ctx, databaseURL)
 	if err != nil {
-		return err
-	}
-	defer connection.Close(ctx)
-	var columns string
-	if err := connection.QueryRow(ctx, listColumns).Scan(&columns); err != nil || columns != migratedColumns {
-		return err
-	}
-	if _, err := connection.Exec(ctx, deleteAllRows); err != nil {
-		return err
-	}
-	databases.mutex.Lock()
-	defer databases.mutex.Unlock()
-	databases.idleNames = append(databases.idleNames, name)
-	return nil
-}
-
-func takeDatabaseName() (name string, isNew bool) {
-	databases.mutex.Lock()
-	defer databases.mutex.Unlock()
-	if len(databases.idleNames) > 0 {
-		name, databases.idleNames = databases.idleNames[0], databases.idleNames[1:]
-		return name, false
-	}
-	name = "brackish_test_" + strings.ToLower(rand.Text())
-	databases.createdNames = append(databases.createdNames, name)
-	return name, true
-}
-
-func createDatabase(name, databaseURL string) error {
-	if err := ExecuteAsAdmin("CREATE DATABASE " + name); err != nil {
-		return err
-	}
-	if err := ExecuteAsAdmin("ALTER DATABASE " + name + " SET synchronous_commit = off"); err != nil {
-		return err
+		return "", err
 	}
 	database, err := store.Open(databaseURL, domain.SystemClock{})
 	if err != nil {
-		return err
+		return "", err
 	}
-	return errors.Join(database.Migrate(context.Background()), database.Close())
+	return databaseURL, errors.Join(database.Migrate(context.Background()), database.Close())
+}
+
+func connectAsAdmin(ctx context.Context) (*pgx.Conn, error) {
+	adminURL, err := buildDatabaseURL("postgres")
+	if err != nil {
+		return nil, err
+	}
+	return pgx.Connect(ctx, adminURL)
 }
 
 func buildDatabaseURL(name string) (string, error) {

@@ -3,25 +3,30 @@ package testutil
 import (
 	"fmt"
 	"regexp"
+	"sync"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"brackish/server/internal/api/gen"
 	"brackish/server/internal/auth"
+	"brackish/server/internal/domain"
 )
 
 // Password is the password of every Account.
 const Password = "correct password"
+
+var getPasswordHash = sync.OnceValues(func() (string, error) { return passwords.Hash(Password) })
 
 var mailCodePattern = regexp.MustCompile(`\b\d{6}\b`)
 
 // Account is a verified, signed-in user. Its access token follows the clock and never expires.
 type Account struct {
 	*Client
-	UserID uuid.UUID
-	Email  string
-	// Tokens are the ones that the sign-in returned.
+	UserID    uuid.UUID
+	SessionID uuid.UUID
+	Email     string
+	// Tokens are the session's first ones.
 	Tokens gen.TokenPair
 }
 
@@ -36,14 +41,22 @@ func (f *Farm) BuildPath(suffixFormat string, arguments ...any) string {
 	return "/farms/" + f.ID.String() + fmt.Sprintf(suffixFormat, arguments...)
 }
 
-// CreateAccount signs up, verifies and signs in as "User <n>". It discards all pending mail.
+// CreateAccount stores the verified account "User <n>" with one session. It bypasses sign-up and
+// sign-in, whose password hashing would take longer than most tests.
 func (s *Server) CreateAccount() *Account {
 	s.t.Helper()
+	passwordHash, err := getPasswordHash()
+	require.NoError(s.t, err)
 	number := s.accountCount.Add(1)
-	email := fmt.Sprintf("user%d@example.com", number)
-	s.Anonymous.Post("/auth/signup", Object{"email": email, "password": Password, "displayName": fmt.Sprintf("User %d", number)}).RequireSuccess()
-	s.Anonymous.Post("/auth/verify", Object{"email": email, "code": s.ReadMailCode()}).RequireSuccess()
-	return s.SignIn(email)
+	user := domain.User{ID: uuid.New(), Email: fmt.Sprintf("user%d@example.com", number), PasswordHash: passwordHash}
+	s.Execute(`INSERT INTO users (id, email, display_name, password_hash, language, verified_at, created_at)
+		VALUES ($1, $2, $3, $4, 'en', $5, $5)`, user.ID, user.Email, fmt.Sprintf("User %d", number), passwordHash, s.Clock.Now())
+	sessionID, err := s.Store.CreateSession(s.t.Context(), user, auth.RefreshTokenLifetime)
+	require.NoError(s.t, err)
+	claims := auth.Claims{UserID: user.ID, SessionID: sessionID}
+	return s.newAccount(user.Email, claims, gen.TokenPair{
+		AccessToken: s.signToken(auth.AccessToken, claims), RefreshToken: s.signToken(auth.RefreshToken, claims),
+	})
 }
 
 // SignIn starts a new session of the account that has email and Password.
@@ -52,12 +65,18 @@ func (s *Server) SignIn(email string) *Account {
 	tokens := Decode[gen.TokenPair](s.Anonymous.Post("/auth/login", Object{"email": email, "password": Password}))
 	claims, err := s.tokens.Verify(auth.AccessToken, tokens.AccessToken)
 	require.NoError(s.t, err)
-	signToken := func() string {
-		token, err := s.tokens.Sign(auth.AccessToken, claims)
-		require.NoError(s.t, err)
-		return token
-	}
-	return &Account{Client: &Client{server: s, getToken: signToken}, UserID: claims.UserID, Email: email, Tokens: tokens}
+	return s.newAccount(email, claims, tokens)
+}
+
+func (s *Server) newAccount(email string, claims auth.Claims, tokens gen.TokenPair) *Account {
+	client := &Client{server: s, getToken: func() string { return s.signToken(auth.AccessToken, claims) }}
+	return &Account{Client: client, UserID: claims.UserID, SessionID: claims.SessionID, Email: email, Tokens: tokens}
+}
+
+func (s *Server) signToken(tokenType auth.TokenType, claims auth.Claims) string {
+	token, err := s.tokens.Sign(tokenType, claims)
+	require.NoError(s.t, err)
+	return token
 }
 
 // ReadMailCode delivers the pending mail and returns the code in its last message.

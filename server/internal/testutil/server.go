@@ -1,101 +1,56 @@
 package testutil
 
 import (
-	"database/sql"
-	"log/slog"
-	"net/http/httptest"
-	"sync"
 	"sync/atomic"
 	"testing"
 
 	"github.com/stretchr/testify/require"
-	"golang.org/x/crypto/bcrypt"
 
-	"brackish/server/internal/api"
-	"brackish/server/internal/auth"
-	"brackish/server/internal/jobs"
 	"brackish/server/internal/mail"
-	"brackish/server/internal/realtime"
-	"brackish/server/internal/store"
 )
 
-// AllowedOrigin is the Server's only CORS origin.
-const AllowedOrigin = "https://app.example.com"
-
-// Server is the real router on its own database, with a fake clock and mailer.
+// Server is the real router on an empty database that only this test uses, with a fake clock and mailer.
 type Server struct {
-	URL         string
-	DatabaseURL string
-	Clock       *FakeClock
-	Mailer      *FakeMailer
-	Store       *store.Store
-	// DB is for arranging and inspecting rows that no operation reaches.
-	DB *sql.DB
+	*instance
 	// Anonymous sends requests without a token.
 	Anonymous *Client
 
-	t            testing.TB
-	httpServer   *httptest.Server
-	tokens       *auth.Tokens
-	dispatcher   *jobs.MailDispatcher
-	accountCount *atomic.Int64
+	t                testing.TB
+	accountCount     atomic.Int64
+	isReusePrevented bool
 }
 
-// NewServer starts a server that stops when the test ends.
+// NewServer returns a server for the duration of the test.
 func NewServer(t testing.TB) *Server {
 	t.Helper()
-	return startServer(Server{
-		DatabaseURL:  acquireDatabase(t),
-		Clock:        &FakeClock{now: StartTime},
-		Mailer:       &FakeMailer{},
-		t:            t,
-		accountCount: &atomic.Int64{},
+	server := bindServer(t, acquireInstance(t))
+	t.Cleanup(func() {
+		if server.isReusePrevented || t.Failed() {
+			server.close()
+		} else {
+			releaseInstance(t, server.instance)
+		}
 	})
+	return server
+}
+
+// PreventReuse is for a test that alters tables, stores thousands of rows or terminates the server's connections.
+func (s *Server) PreventReuse() {
+	s.isReusePrevented = true
 }
 
 // StartSecondInstance starts another server that shares this one's database, clock and mailer.
-func (s *Server) StartSecondInstance() *Server {
-	return startServer(*s)
+func (s *Server) StartSecondInstance(trustedProxies ...string) *Server {
+	s.t.Helper()
+	second := startInstance(s.t, s.databaseURL, s.Clock, s.Mailer, trustedProxies)
+	s.t.Cleanup(second.close)
+	return bindServer(s.t, second)
 }
 
-func startServer(s Server) *Server {
-	t := s.t
-	logger := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
-	var err error
-	s.Store, err = store.Open(s.DatabaseURL, s.Clock)
-	require.NoError(t, err)
-	s.DB, err = sql.Open("pgx", s.DatabaseURL)
-	require.NoError(t, err)
-	s.tokens = auth.NewTokens("a-test-secret-of-at-least-32-bytes", s.Clock)
-	s.dispatcher = jobs.NewMailDispatcher(s.Store, s.Mailer, logger)
-
-	hub := realtime.NewHub()
-	router, err := api.NewRouter(api.Options{
-		Store:       s.Store,
-		Tokens:      s.tokens,
-		Passwords:   auth.NewPasswords(bcrypt.MinCost),
-		Hub:         hub,
-		Clock:       s.Clock,
-		Logger:      logger,
-		CORSOrigins: []string{AllowedOrigin},
-	})
-	require.NoError(t, err)
-	listener, err := realtime.Listen(t.Context(), s.DatabaseURL, hub, s.dispatcher.Wake, logger)
-	require.NoError(t, err)
-	var workers sync.WaitGroup
-	workers.Go(func() { listener.Run(t.Context()) })
-
-	s.httpServer = httptest.NewServer(router)
-	s.URL = s.httpServer.URL
-	s.Anonymous = &Client{server: &s}
-	t.Cleanup(func() {
-		workers.Wait()
-		s.httpServer.Close()
-		// Closing reports an error for each connection that a test has terminated.
-		_ = s.DB.Close()
-		_ = s.Store.Close()
-	})
-	return &s
+func bindServer(t testing.TB, running *instance) *Server {
+	server := &Server{instance: running, t: t}
+	server.Anonymous = &Client{server: server}
+	return server
 }
 
 // DeliverMail runs the outbox once and returns the messages sent since the previous call.
