@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 
-import { fontFamilies, useColors, withAlpha } from '@/components/theme';
+import { useColors, withAlpha } from '@/components/theme';
+import { CHART_FONT_SIZE, useChartTheme } from '@/components/useChartTheme';
 import { computeValueRange, findTargetRange } from '@/domain/chartScale';
 import { formatNumber } from '@/locales/formatNumber';
 import { formatTarget } from '@/locales/formatReading';
@@ -14,7 +15,6 @@ import { createMarkRenderer } from './createMarkRenderer';
 import { usePeriodFormatter } from './usePeriodFormatter';
 
 const CHART_HEIGHT = 200;
-const FONT_SIZE = 12;
 const RANGE_ALPHA = 0.28;
 const TARGET_ALPHA = 0.16;
 
@@ -24,6 +24,7 @@ type Props = { parameter: WaterParameter; period: ReportPeriod; buckets: ReportB
 export function WaterChart({ parameter, period, buckets }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
+  const chartTheme = useChartTheme();
   const { formatBucket } = usePeriodFormatter();
   const [width, setWidth] = useState(0);
 
@@ -80,28 +81,14 @@ export function WaterChart({ parameter, period, buckets }: Props) {
             formatXLabel={(label) => formatBucket(period, String(label))}
             formatYLabel={(value) => formatNumber(value, parameter.decimals)}
             labelStrategy="skip"
-            labelMinGap={2 * FONT_SIZE}
+            labelMinGap={2 * CHART_FONT_SIZE}
             showHorizontalGridLines
             legend={false}
             renderDot={renderDot}
             interaction={{ mode: 'tap', deselectOnOutsidePress: true }}
             crosshair
-            tooltip={{ shared: true, fontSize: FONT_SIZE, labelFontSize: FONT_SIZE }}
-            theme={{
-              background: colors.background,
-              plotBackground: colors.background,
-              grid: colors.border,
-              axis: colors.controlBorder,
-              text: colors.text,
-              mutedText: colors.textSecondary,
-              typography: { fontFamily: fontFamilies.medium, axisLabelSize: FONT_SIZE },
-              tooltip: {
-                background: colors.selected,
-                border: colors.selected,
-                text: colors.onBrand,
-                mutedText: colors.onBrand,
-              },
-            }}
+            tooltip={{ shared: true }}
+            theme={chartTheme}
           />
         )}
       </View>
