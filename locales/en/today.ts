@@ -50,7 +50,7 @@ export const today = {
     noReading: 'No readings yet',
   },
   figures: {
-    liveCount: 'Live crabs',
+    liveCount: 'Alive',
     checkedCount: 'Checked today',
     stockedTodayCount: 'New today',
     emptyBoxCount: 'Empty',

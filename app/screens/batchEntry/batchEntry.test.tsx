@@ -114,6 +114,19 @@ describe('bulk stocking', () => {
     expect(await screen.findByText(/from 1 to 3/)).toBeOnTheScreen();
   });
 
+  it('stocks one box on a double tap', async () => {
+    const { session, services } = await openStocking();
+    jest.spyOn(services.clock, 'getNow').mockReturnValue(new Date());
+    fireEvent.press(screen.getByRole('radio', { name: 'Crab by crab' }));
+    await press('Stock A-002');
+    await screen.findByText(/^1 crab stocked/);
+
+    await press('Stock A-003');
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Stock A-003' })).not.toBeBusy());
+    expect(listQueued(session)).toEqual(['stocking A-002']);
+  });
+
   it("saves each crab's own weight in the next empty box", async () => {
     const { session } = await openStocking();
     fireEvent.press(screen.getByRole('radio', { name: 'Crab by crab' }));

@@ -11,6 +11,7 @@ import {
   stockingSchema,
 } from '@/app/screens/box/stockingForm';
 import { useFarm } from '@/context/FarmProvider';
+import { useServices } from '@/context/ServicesProvider';
 import { listRowBoxes } from '@/domain/farmState';
 import { toOptionalNumber } from '@/domain/parseDecimal';
 import type { Box } from '@/types/api';
@@ -24,11 +25,12 @@ const DOUBLE_TAP_WINDOW_MS = 700;
 export function useBulkStocking(rowId: string) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { clock } = useServices();
   const saveItems = useSaveItems();
   const [mode, setMode] = useState<(typeof STOCKING_MODES)[number]>('shared');
   const [startPosition, setStartPosition] = useState(0);
   const [stockedCount, setStockedCount] = useState(0);
-  const lastSaveUptimeMs = useRef(-Infinity);
+  const lastSaveMs = useRef(-Infinity);
 
   const emptyBoxes = listRowBoxes(useFarm(), rowId).filter(({ crab }) => !crab);
   const laterBoxes = emptyBoxes.filter(({ position }) => position >= startPosition);
@@ -52,7 +54,7 @@ export function useBulkStocking(rowId: string) {
       const boxes = listTargetBoxes(values.crabCount);
       const [firstBox] = boxes;
       const isDoubleTap =
-        !values.weightG && performance.now() - lastSaveUptimeMs.current < DOUBLE_TAP_WINDOW_MS;
+        !values.weightG && clock.getNow().getTime() - lastSaveMs.current < DOUBLE_TAP_WINDOW_MS;
       if (!firstBox || isDoubleTap) return;
 
       const drafts = boxes.map(({ id }) => buildStockingDraft(id, values));
@@ -61,7 +63,7 @@ export function useBulkStocking(rowId: string) {
           ? t('box.stocking.saved', { code: firstBox.code })
           : t('rounds.stocking.saved', { count: boxes.length });
       if (!(await saveItems(drafts, message))) return;
-      lastSaveUptimeMs.current = performance.now();
+      lastSaveMs.current = clock.getNow().getTime();
 
       if (mode === 'shared') return navigation.goBack();
       setStockedCount(stockedCount + 1);
