@@ -31,7 +31,8 @@ CREATE TABLE farms (
     id                   uuid PRIMARY KEY,
     name                 text NOT NULL,
     timezone             text NOT NULL,
-    owner_id             uuid NOT NULL REFERENCES users,
+    -- Null from the farm's deletion until the cleanup job has removed its records.
+    owner_id             uuid REFERENCES users,
     alert_emails_enabled boolean NOT NULL,
     revision             bigint NOT NULL DEFAULT 0,
     created_at           timestamptz NOT NULL

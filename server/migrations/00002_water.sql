@@ -41,7 +41,8 @@ CREATE TABLE water_readings (
     arrival_index bigint GENERATED ALWAYS AS IDENTITY,
     value_thousandths bigint NOT NULL,
     created_offline boolean NOT NULL DEFAULT false,
-    by_user_id uuid REFERENCES users (id) ON DELETE SET NULL,
+    -- No foreign key: deleting an account would rewrite every row that it has written.
+    by_user_id uuid,
     void_id uuid,
     voided_at timestamptz,
     voided_by_user_id uuid REFERENCES users (id) ON DELETE SET NULL,
@@ -54,7 +55,6 @@ CREATE TABLE water_readings (
 -- Covers the reports, so they read no table rows.
 CREATE INDEX water_readings_series_idx ON water_readings (parameter_id, system_id, at, arrival_index)
     INCLUDE (value_thousandths, voided_at);
-CREATE INDEX water_readings_by_user_idx ON water_readings (by_user_id);
 CREATE INDEX water_readings_voided_by_user_idx ON water_readings (voided_by_user_id)
     WHERE voided_by_user_id IS NOT NULL;
 CREATE UNIQUE INDEX water_readings_void_idx ON water_readings (farm_id, void_id) WHERE void_id IS NOT NULL;

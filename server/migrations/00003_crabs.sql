@@ -122,7 +122,8 @@ CREATE TABLE timeline_entries (
     box_id          uuid NOT NULL,
     crab_id         uuid,
     lineage_id      uuid,
-    by_user_id      uuid REFERENCES users ON DELETE SET NULL,
+    -- No foreign key: deleting an account would rewrite every row that it has written.
+    by_user_id      uuid,
     status_id       uuid,
     issue_id        uuid,
     transfer_box_id uuid,
@@ -142,7 +143,6 @@ CREATE TABLE timeline_entries (
 );
 CREATE INDEX timeline_entries_box_idx ON timeline_entries (box_id, farm_id, at, arrival_index);
 CREATE INDEX timeline_entries_lineage_idx ON timeline_entries (lineage_id, farm_id, at, arrival_index);
-CREATE INDEX timeline_entries_user_idx ON timeline_entries (by_user_id);
 CREATE INDEX timeline_entries_status_history_idx ON timeline_entries (lineage_id, farm_id, at, arrival_index)
     WHERE status_id IS NOT NULL;
 CREATE INDEX timeline_entries_status_idx ON timeline_entries (status_id, farm_id) WHERE status_id IS NOT NULL;

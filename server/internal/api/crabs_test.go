@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"brackish/server/internal/api/gen"
 	"brackish/server/internal/domain"
@@ -64,15 +65,16 @@ func TestHistoryOfAnotherFarmIsNotFound(t *testing.T) {
 	}
 }
 
-func TestDeleteFarmDeletesEveryKindOfCrabRecord(t *testing.T) {
+func TestPurgeDeletesEveryKindOfCrabRecord(t *testing.T) {
 	t.Parallel()
 	f := newCrabFixture(t)
 	f.changeStatus("Sick", testutil.StartTime)
 	f.RecordItem("/treatments", testutil.Object{"issueId": f.openIssue(), "action": "Iodine"})
 	f.TransferCrab(f.crabID, f.boxIDs[1])
 	f.Owner.Put(f.BuildPath("/rows/%s", f.rowID), testutil.Object{"name": "A", "waterSystemId": f.GetSnapshot().Systems[0].ID}).RequireSuccess()
-
 	f.Owner.Post(f.BuildPath("/deletion"), testutil.Object{"name": "North Shed"}).RequireSuccess()
+
+	require.NoError(t, f.server.Store.PurgeDeletedFarms(t.Context()))
 
 	for _, table := range []string{"box_rows", "boxes", "crab_statuses", "symptoms", "crabs", "issues", "timeline_entries"} {
 		assert.Zero(t, f.server.CountRows(table), table)

@@ -14,7 +14,7 @@ import (
 	"brackish/server/internal/testutil"
 )
 
-func TestDeleteFarmRemovesOnlyItsRecords(t *testing.T) {
+func TestPurgeRemovesOnlyTheDeletedFarmsRecords(t *testing.T) {
 	t.Parallel()
 	server := testutil.NewServer(t)
 	keptRecords := createFarmRecords(server)
@@ -24,12 +24,43 @@ func TestDeleteFarmRemovesOnlyItsRecords(t *testing.T) {
 	records.postItem("/crab-transfers", testutil.Object{"crabId": records.crabID, "toBoxId": records.emptyBoxID, "newCrabId": uuid.New()})
 	records.postItem("/readings", testutil.Object{"systemId": records.systemID, "parameterId": records.parameterID, "value": 59})
 	records.postItem("/reading-voids", testutil.Object{"readingId": records.readingID})
+	records.Owner.Post(records.BuildPath("/deletion"), testutil.Object{"name": "North Shed"}).RequireSuccess()
+
+	require.NoError(t, server.Store.PurgeDeletedFarms(t.Context()))
+
+	assert.Equal(t, expected, countRowsByFarmTable(t, server))
+	keptRecords.worker.Get(keptRecords.BuildPath("/snapshot")).RequireSuccess()
+}
+
+func TestDeleteFarmEndsAccessBeforeThePurge(t *testing.T) {
+	t.Parallel()
+	records := createFarmRecords(testutil.NewServer(t))
 
 	records.Owner.Post(records.BuildPath("/deletion"), testutil.Object{"name": "North Shed"}).RequireSuccess()
 
-	assert.Equal(t, expected, countRowsByFarmTable(t, server))
+	records.Owner.Get(records.BuildPath("/snapshot")).RequireError(http.StatusForbidden, domain.CodeNotMember)
 	records.worker.Get(records.BuildPath("/snapshot")).RequireError(http.StatusForbidden, domain.CodeNotMember)
-	keptRecords.worker.Get(keptRecords.BuildPath("/snapshot")).RequireSuccess()
+	assert.Empty(t, testutil.Decode[[]gen.Farm](records.Owner.Get("/farms")))
+}
+
+func TestDeleteFarmInvalidatesInvitesBeforeThePurge(t *testing.T) {
+	t.Parallel()
+	records := createFarmRecords(testutil.NewServer(t))
+	records.Owner.Post(records.BuildPath("/deletion"), testutil.Object{"name": "North Shed"}).RequireSuccess()
+
+	reply := records.worker.Post("/invite-acceptances", testutil.Object{"code": records.inviteCode})
+
+	reply.RequireFieldError("code", domain.FieldInvalidInvite)
+}
+
+func TestDeleteUserAcceptsOwnerOfDeletedFarmBeforeThePurge(t *testing.T) {
+	t.Parallel()
+	records := createFarmRecords(testutil.NewServer(t))
+	records.Owner.Post(records.BuildPath("/deletion"), testutil.Object{"name": "North Shed"}).RequireSuccess()
+
+	reply := deleteAccount(records.Owner)
+
+	reply.RequireSuccess()
 }
 
 func countRowsByFarmTable(t *testing.T, server *testutil.Server) map[string]int {

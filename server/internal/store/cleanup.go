@@ -25,3 +25,14 @@ func (s *Store) DeleteExpiredRecords(ctx context.Context) error {
 		return nil
 	})
 }
+
+// PurgeDeletedFarms removes the farms that DeleteFarm has marked, with all their records. It skips
+// those that another instance is removing.
+func (s *Store) PurgeDeletedFarms(ctx context.Context) error {
+	return s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
+		if err := reuseForeignKeyPlans(db); err != nil {
+			return err
+		}
+		return db.Exec("DELETE FROM farms WHERE id IN (SELECT id FROM farms WHERE owner_id IS NULL FOR UPDATE SKIP LOCKED)").Error
+	})
+}

@@ -45,7 +45,7 @@ func (w *crabItemWriter) save(tx *farmTx) error {
 	if err := stampBoxes(tx, w.changes.ListChangedBoxIDs()); err != nil {
 		return err
 	}
-	if err := reuseForeignKeyPlans(tx); err != nil {
+	if err := reuseForeignKeyPlans(tx.DB); err != nil {
 		return err
 	}
 	if err := execWithJSON(tx, upsertCrabsSQL, w.changes.ListChangedCrabs(), tx.FarmID); err != nil {

@@ -56,7 +56,7 @@ func (s *Store) GetFarm(ctx context.Context, farmID uuid.UUID) (domain.Farm, err
 
 func getFarm(db *gorm.DB, farmID uuid.UUID) (domain.Farm, error) {
 	var farm domain.Farm
-	err := db.Where("id = ?", farmID).Take(&farm).Error
+	err := db.Where("id = ? AND owner_id IS NOT NULL", farmID).Take(&farm).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return farm, domain.ErrNotMember
 	}
@@ -75,10 +75,10 @@ func (s *Store) UpdateFarm(ctx context.Context, farmID uuid.UUID, changes FarmCh
 	return farm, err
 }
 
-// DeleteFarm deletes the caller's farm and all its records, if typedName is the farm's name.
+// DeleteFarm ends all access to the caller's farm, if typedName is the farm's name. Deleting years
+// of records takes minutes, so PurgeDeletedFarms does that later.
 func (s *Store) DeleteFarm(ctx context.Context, caller domain.Caller, typedName string) error {
-	// Years of records can take longer to delete than the client waits.
-	_, err := s.writeFarm(context.WithoutCancel(ctx), caller.FarmID, func(tx *farmTx) error {
+	_, err := s.writeFarm(ctx, caller.FarmID, func(tx *farmTx) error {
 		farm, err := getOwnedFarm(tx, caller.UserID)
 		if err != nil {
 			return err
@@ -86,7 +86,10 @@ func (s *Store) DeleteFarm(ctx context.Context, caller domain.Caller, typedName 
 		if typedName != farm.Name {
 			return domain.RejectField("name", domain.FieldNameMismatch, "name %q is not the farm's name", typedName)
 		}
-		if err := tx.Delete(&farm).Error; err != nil {
+		if err := tx.Where("farm_id = ?", farm.ID).Delete(&membership{}).Error; err != nil {
+			return err
+		}
+		if err := tx.Model(&farm).Update("owner_id", nil).Error; err != nil {
 			return err
 		}
 		return notify(tx.DB, domain.AccessChannel, farm.ID.String())

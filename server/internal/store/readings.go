@@ -40,6 +40,9 @@ func (w *readingWriter) save(tx *farmTx) error {
 	if err := w.store.updateAlerts(tx, w.readings, w.settings); err != nil {
 		return err
 	}
+	if err := reuseForeignKeyPlans(tx.DB); err != nil {
+		return err
+	}
 	return execWithJSON(tx, `
 		INSERT INTO water_readings (farm_id, by_user_id, id, system_id, parameter_id, at, value_thousandths, created_offline)
 		SELECT ?, ?, * FROM json_to_recordset(?) AS reading (
@@ -54,7 +57,9 @@ func (s *Store) ListReadings(ctx context.Context, selection domain.ReadingSelect
 	}
 	var readings []domain.ReadingDetail
 	err := s.db.WithContext(ctx).Raw(`
-		SELECT reading.*, author.display_name AS by_name, voider.display_name AS voided_by_name
+		SELECT reading.id, system_id, parameter_id, at, arrival_index, value_thousandths, created_offline,
+			author.id AS by_user_id, author.display_name AS by_name,
+			voided_at, voided_by_user_id, voider.display_name AS voided_by_name
 		FROM (?) AS system
 		CROSS JOIN LATERAL (
 			SELECT * FROM water_readings

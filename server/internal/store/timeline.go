@@ -43,7 +43,9 @@ func (s *Store) GetTimeline(ctx context.Context, farmID uuid.UUID, query domain.
 // selectEntries selects domain.TimelineEntryDetail records, newest first. The previous status is
 // computed on read, since a status event that arrives late changes it for the next entry.
 func selectEntries(db *gorm.DB, farmID uuid.UUID) *gorm.DB {
-	return db.Table("timeline_entries AS entry").Select(`entry.*,
+	return db.Table("timeline_entries AS entry").Select(`entry.id, type, at, arrival_index, box_id, crab_id,
+		status_id, issue_id, value_decigrams, crab_state, text, detail,
+		(SELECT id FROM users WHERE id = entry.by_user_id) AS by_user_id,
 		(SELECT display_name FROM users WHERE id = entry.by_user_id) AS by_name,
 		(SELECT code FROM boxes WHERE farm_id = entry.farm_id AND id = entry.transfer_box_id) AS transfer_box_code,
 		CASE WHEN entry.type = 'status' THEN (

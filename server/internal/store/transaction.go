@@ -47,7 +47,9 @@ func (s *Store) incrementRevision(db *gorm.DB, farmID uuid.UUID) (*farmTx, error
 		Timezone string
 	}
 	result := db.Raw(`
-		WITH farm AS (UPDATE farms SET revision = revision + 1 WHERE id = ? RETURNING id, revision, timezone)
+		WITH farm AS (
+			UPDATE farms SET revision = revision + 1 WHERE id = ? AND owner_id IS NOT NULL RETURNING id, revision, timezone
+		)
 		SELECT revision, timezone FROM farm, pg_notify(?, id || ' ' || revision),
 			set_config('idle_in_transaction_session_timeout', ?, true)`,
 		farmID, domain.RevisionChannel, maxIdleLockTime).Scan(&farm)

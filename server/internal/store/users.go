@@ -89,10 +89,9 @@ func replacePassword(db *gorm.DB, userID uuid.UUID, passwordHash string, keptSes
 	return notify(db, domain.AccessChannel, userID.String())
 }
 
-// DeleteUser deletes an account that owns no farm. Its records stay, with no author.
+// DeleteUser deletes an account that owns no farm. Its records stay, and reads find no author.
 func (s *Store) DeleteUser(ctx context.Context, userID uuid.UUID) error {
-	// Clearing the author of years of records can take longer than the client waits.
-	return s.db.WithContext(context.WithoutCancel(ctx)).Transaction(func(db *gorm.DB) error {
+	return s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
 		if err := s.incrementMemberRevisions(db, userID); err != nil {
 			return err
 		}
