@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { navigationRef } from '@/app/navigation/navigationRef';
 import { createServices, type Services } from '@/services/createServices';
 import type { DeviceServices } from '@/services/device/DeviceServices';
 import { lifecycle } from '@/services/device/lifecycle';
@@ -19,6 +20,8 @@ declare global {
   interface Window {
     /** Set once the app has started, for the browser console and the end-to-end tests. */
     brackishServices?: Services;
+    /** Lets the benchmark open any screen of the open farm. */
+    brackishNavigation?: typeof navigationRef;
   }
 }
 
@@ -49,6 +52,7 @@ export function createPlatformServices(): Services {
     async start() {
       await services.start();
       window.brackishServices = services;
+      window.brackishNavigation = navigationRef;
     },
   };
 }

@@ -32,9 +32,13 @@ export async function createAccount(
   await anonymousApi.POST('/auth/signup', { body });
   const code = await inbox.takeCode(body.email);
   await anonymousApi.POST('/auth/verify', { body: { email: body.email, code } });
+  return signInAccount(apiUrl, body);
+}
 
-  const tokens = await signIn(apiUrl, body);
+/** Returns an existing account with its tokens and a client that sends them. */
+export async function signInAccount(apiUrl: string, credentials: SignInRequest) {
+  const tokens = await signIn(apiUrl, credentials);
   const api = createApiClient(apiUrl, tokens.accessToken);
   const user = await getData(api.GET('/me'));
-  return { ...user, password: body.password, tokens, api };
+  return { ...user, password: credentials.password, tokens, api };
 }

@@ -57,6 +57,14 @@ export async function createDatabase(databaseName: string) {
   await runAdminQuery(`CREATE DATABASE ${escapeIdentifier(databaseName)}`);
 }
 
+/** FILE_COPY skips the write-ahead log, which is faster for a large template. */
+export async function copyDatabase(templateName: string, databaseName: string) {
+  await runAdminQuery(
+    `CREATE DATABASE ${escapeIdentifier(databaseName)}
+     TEMPLATE ${escapeIdentifier(templateName)} STRATEGY FILE_COPY`,
+  );
+}
+
 export async function dropDatabase(databaseName: string) {
   await runAdminQuery(`DROP DATABASE IF EXISTS ${escapeIdentifier(databaseName)} WITH (FORCE)`);
 }

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import { startApiServer, type ApiServerOptions } from './apiServer';
-import { createDatabase, dropDatabase, getDatabaseUrl } from './database';
+import { copyDatabase, createDatabase, dropDatabase, getDatabaseUrl } from './database';
 import { startMailInbox } from './mailInbox';
 import { LOOPBACK_HOST } from './ports';
 
@@ -9,11 +9,15 @@ export type TemporaryBackend = Awaited<ReturnType<typeof startTemporaryBackend>>
 
 /**
  * Starts a mail inbox and a server on a new database, which `stop` drops. Call `buildApiServer`
- * first. The server takes each client's address from X-Forwarded-For.
+ * first. The server takes each client's address from X-Forwarded-For. The database is empty, or a
+ * copy of `templateName`.
  */
-export async function startTemporaryBackend(onOutput?: ApiServerOptions['onOutput']) {
+export async function startTemporaryBackend(
+  onOutput?: ApiServerOptions['onOutput'],
+  templateName?: string,
+) {
   const databaseName = `brackish_temp_${randomBytes(6).toString('hex')}`;
-  await createDatabase(databaseName);
+  await (templateName ? copyDatabase(templateName, databaseName) : createDatabase(databaseName));
   const inbox = await startMailInbox();
   const serverOptions: ApiServerOptions = {
     databaseUrl: getDatabaseUrl(databaseName),
