@@ -30,7 +30,7 @@ export function useEmailCodes() {
 
     verifyAndSignIn: (credentials: SignInRequest, code: string) =>
       redeemAndSignIn(credentials, () =>
-        publicApi.post('/auth/verify', { body: { email: credentials.email, code } }),
+        publicApi.post('/auth/verify', { body: { ...credentials, code } }),
       ),
 
     sendResetCode: (email: string) =>

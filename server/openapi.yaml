@@ -1427,6 +1427,13 @@ components:
           minLength: 1
           maxLength: 20
           description: The 6 digits from the e-mail.
+        password:
+          type: string
+          minLength: 8
+          maxLength: 72
+          description: >
+            Becomes the password of an account that is not verified yet. Send it: anyone can replace
+            that password by signing up with the same address.
     SignInRequest:
       type: object
       required: [email, password]

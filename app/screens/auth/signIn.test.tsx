@@ -93,6 +93,19 @@ describe('sign-up', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent('This code is wrong or has expired');
   });
 
+  it('sends the typed password with the code, to replace that of any later sign-up', async () => {
+    const { api } = await renderSignedOutApp();
+    await submitSignUp(NEW_CREDENTIALS);
+
+    await submitCode(FIXED_CODE);
+
+    await screen.findByText('Your farms');
+    expect(api.listRequests('/auth/verify')[0]?.body).toEqual({
+      ...NEW_CREDENTIALS,
+      code: FIXED_CODE,
+    });
+  });
+
   it('does not redeem the code again when only the sign-in failed', async () => {
     const { api } = await renderSignedOutApp();
     await submitSignUp(NEW_CREDENTIALS);

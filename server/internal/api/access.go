@@ -19,7 +19,7 @@ import (
 
 const callerKey = "caller"
 
-// getCaller returns the caller that authorize has admitted. It panics in a public operation.
+// getCaller returns the caller that authorize has accepted. It panics in a public operation.
 func getCaller(ctx context.Context) domain.Caller {
 	return ctx.Value(callerKey).(domain.Caller)
 }

@@ -12,8 +12,8 @@ import (
 	"brackish/server/internal/testutil"
 )
 
-// admittedRefusals holds the replies, other than success, that an admitted caller can get to a case.
-var admittedRefusals = map[string]int{
+// authorizedErrorStatuses holds the replies, other than success, that an authorized caller can get to a case.
+var authorizedErrorStatuses = map[string]int{
 	"verifyEmail":     http.StatusUnprocessableEntity, // The code is wrong.
 	"resetPassword":   http.StatusUnprocessableEntity, // The code is wrong.
 	"deleteUser":      http.StatusUnprocessableEntity, // An owner cannot.
@@ -22,8 +22,8 @@ var admittedRefusals = map[string]int{
 	"openLiveUpdates": http.StatusBadRequest,          // The request is not a handshake.
 }
 
-func requireAdmitted(o operation, reply *testutil.Reply) {
-	if reply.Status != admittedRefusals[o.OperationID] {
+func requireAuthorized(o operation, reply *testutil.Reply) {
+	if reply.Status != authorizedErrorStatuses[o.OperationID] {
 		reply.RequireSuccess()
 	}
 }
@@ -44,14 +44,14 @@ func TestEveryOperationEnforcesItsAccessRule(t *testing.T) {
 		expectedRevisions := listFarmRevisions(t, server)
 
 		if access == "public" {
-			requireAdmitted(o, o.send(server.Anonymous, fields))
+			requireAuthorized(o, o.send(server.Anonymous, fields))
 		} else {
 			requireUnauthorized(o.send(server.Anonymous, fields))
 		}
 		for _, nonMember := range []*testutil.Account{foreignRecords.Owner, removedMember} {
 			switch reply := o.send(nonMember.Client, fields); {
 			case access == "public" || access == "user":
-				requireAdmitted(o, reply)
+				requireAuthorized(o, reply)
 			case strings.HasPrefix(o.path, "/reports"):
 				reply.RequireError(http.StatusNotFound, domain.CodeNotFound)
 			default:
@@ -66,9 +66,9 @@ func TestEveryOperationEnforcesItsAccessRule(t *testing.T) {
 			assert.Equal(t, expectedRevisions, listFarmRevisions(t, server), "a refused request changed a farm")
 		}
 		if access != "owner" {
-			requireAdmitted(o, o.send(records.worker.Client, fields))
+			requireAuthorized(o, o.send(records.worker.Client, fields))
 		}
-		requireAdmitted(o, o.send(records.Owner.Client, fields))
+		requireAuthorized(o, o.send(records.Owner.Client, fields))
 	})
 }
 

@@ -17,7 +17,7 @@ func (f *crabFixture) createBoxes(boxCount int) *testutil.Reply {
 }
 
 func (f *crabFixture) listBoxCodes() []string {
-	return pluck(f.GetSnapshot().Boxes, func(box gen.Box) string { return box.Code })
+	return mapSlice(f.GetSnapshot().Boxes, func(box gen.Box) string { return box.Code })
 }
 
 func TestCreateBoxesContinuesAfterTheHighestCode(t *testing.T) {

@@ -90,7 +90,7 @@ func getRejectionCodes(reply *testutil.Reply) map[string]string {
 	return codes
 }
 
-func pluck[T, Value any](records []T, getValue func(T) Value) []Value {
+func mapSlice[T, Value any](records []T, getValue func(T) Value) []Value {
 	values := make([]Value, len(records))
 	for index, record := range records {
 		values[index] = getValue(record)
@@ -99,9 +99,9 @@ func pluck[T, Value any](records []T, getValue func(T) Value) []Value {
 }
 
 func listEntryIDs(entries []gen.TimelineEntry) []uuid.UUID {
-	return pluck(entries, func(entry gen.TimelineEntry) uuid.UUID { return entry.ID })
+	return mapSlice(entries, func(entry gen.TimelineEntry) uuid.UUID { return entry.ID })
 }
 
 func listBoxIDs(boxes []gen.Box) []uuid.UUID {
-	return pluck(boxes, func(box gen.Box) uuid.UUID { return box.ID })
+	return mapSlice(boxes, func(box gen.Box) uuid.UUID { return box.ID })
 }

@@ -21,7 +21,7 @@ func TestListBoxCrabsGivesTheNewestFirst(t *testing.T) {
 
 	crabs := testutil.Decode[[]gen.CrabSummary](f.Owner.Get(f.BuildPath("/boxes/%s/crabs", f.boxIDs[0])))
 
-	assert.Equal(t, []uuid.UUID{nextCrabID, f.crabID}, pluck(crabs, func(crab gen.CrabSummary) uuid.UUID { return crab.ID }))
+	assert.Equal(t, []uuid.UUID{nextCrabID, f.crabID}, mapSlice(crabs, func(crab gen.CrabSummary) uuid.UUID { return crab.ID }))
 }
 
 func TestCrabRecordListsWeightsAcrossTransfers(t *testing.T) {
@@ -34,7 +34,7 @@ func TestCrabRecordListsWeightsAcrossTransfers(t *testing.T) {
 
 	weights := f.getRecord(newCrabID).Weights
 
-	assert.Equal(t, []float64{180, 200, 250}, pluck(weights, func(point gen.WeightPoint) float64 { return point.WeightG }))
+	assert.Equal(t, []float64{180, 200, 250}, mapSlice(weights, func(point gen.WeightPoint) float64 { return point.WeightG }))
 }
 
 func TestCrabRecordListsOpenAndResolvedIssuesAcrossTransfers(t *testing.T) {
@@ -47,7 +47,7 @@ func TestCrabRecordListsOpenAndResolvedIssuesAcrossTransfers(t *testing.T) {
 
 	issues := f.getRecord(newCrabID).Issues
 
-	assert.Equal(t, []uuid.UUID{openID, resolvedID}, pluck(issues, func(issue gen.Issue) uuid.UUID { return issue.ID }))
+	assert.Equal(t, []uuid.UUID{openID, resolvedID}, mapSlice(issues, func(issue gen.Issue) uuid.UUID { return issue.ID }))
 }
 
 func TestHistoryOfAnotherFarmIsNotFound(t *testing.T) {

@@ -32,7 +32,7 @@ func createFarmRecords(server *testutil.Server) *farmRecords {
 	farm.Owner.Post(farm.BuildPath("/rows"), testutil.Object{"name": "A", "boxCount": 2}).RequireSuccess()
 	r.emptyRowID = testutil.Decode[gen.Row](farm.Owner.Post(farm.BuildPath("/rows"), testutil.Object{"name": "B"})).ID
 
-	snapshot := testutil.Decode[gen.Snapshot](farm.Owner.Get(farm.BuildPath("/snapshot")))
+	snapshot := farm.GetSnapshot()
 	r.occupiedBoxID, r.emptyBoxID = snapshot.Boxes[0].ID, snapshot.Boxes[1].ID
 	r.unusedStatusID, r.systemID = snapshot.Statuses[1].ID, snapshot.Systems[0].ID
 	r.parameterID, r.unusedParameterID = snapshot.Parameters[0].ID, snapshot.Parameters[1].ID

@@ -1,8 +1,6 @@
 package api_test
 
 import (
-	"maps"
-
 	"brackish/server/internal/testutil"
 )
 
@@ -106,8 +104,5 @@ func buildAlternativeFields(r *farmRecords) map[string]testutil.Object {
 
 // withField returns a copy of object with one field set.
 func withField(object testutil.Object, name string, value any) testutil.Object {
-	changed := testutil.Object{}
-	maps.Copy(changed, object)
-	changed[name] = value
-	return changed
+	return mergeFields(object, testutil.Object{name: value})
 }

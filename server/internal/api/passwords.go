@@ -13,7 +13,7 @@ func (h *handler) RequestPasswordReset(ctx context.Context, request gen.RequestP
 }
 
 func (h *handler) ResetPassword(ctx context.Context, request gen.ResetPasswordRequestObject) (gen.ResetPasswordResponseObject, error) {
-	email, err := h.admitEmail(ctx, codeCheckLimit, request.Body.Email)
+	email, err := h.enforceEmailLimit(ctx, codeCheckLimit, request.Body.Email)
 	if err != nil {
 		return nil, err
 	}

@@ -6,7 +6,7 @@ import (
 	"time"
 )
 
-// An address's limit admits a whole shift of workers behind one router.
+// An address's limit allows a whole shift of workers behind one router.
 const (
 	maxCountPerAddress = 300
 	addressWindow      = 15 * time.Minute
@@ -20,9 +20,10 @@ type rateLimit struct {
 }
 
 var (
-	passwordLimit  = rateLimit{name: "password", maxCountPerAccount: 10, accountWindow: 15 * time.Minute}
-	codeMailLimit  = rateLimit{name: "code_mail", maxCountPerAccount: 6, accountWindow: time.Hour}
-	codeCheckLimit = rateLimit{name: "code_check", maxCountPerAccount: 30, accountWindow: 15 * time.Minute}
+	passwordLimit = rateLimit{name: "password", maxCountPerAccount: 10, accountWindow: 15 * time.Minute}
+	codeMailLimit = rateLimit{name: "code_mail", maxCountPerAccount: 6, accountWindow: time.Hour}
+	// Each new code restores its attempts, so this is what bounds the guesses of six digits.
+	codeCheckLimit = rateLimit{name: "code_check", maxCountPerAccount: 30, accountWindow: 24 * time.Hour}
 	inviteLimit    = rateLimit{name: "invite", maxCountPerAccount: 20, accountWindow: 15 * time.Minute}
 )
 

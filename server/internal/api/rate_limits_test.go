@@ -138,3 +138,14 @@ func TestInviteAttemptsAreLimited(t *testing.T) {
 
 	acceptInvite(account, "UNKNOWN2").RequireStatus(http.StatusTooManyRequests)
 }
+
+func TestResetCodeAttemptsAreLimitedAcrossCodes(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	email := server.CreateAccount().Email
+	resetPassword(server, email, "wrong").RequireFieldError("code", domain.FieldInvalidCode)
+	server.Execute("UPDATE rate_limits SET request_count = 30")
+	server.Clock.Advance(23 * time.Hour)
+
+	resetPassword(server, email, requestResetCode(server, email)).RequireStatus(http.StatusTooManyRequests)
+}

@@ -14,7 +14,7 @@ import (
 )
 
 func listReadingValues(page gen.ReadingPage) []float64 {
-	return pluck(page.Readings, func(reading gen.Reading) float64 { return reading.Value })
+	return mapSlice(page.Readings, func(reading gen.Reading) float64 { return reading.Value })
 }
 
 func TestRecordReadingStoresTheExactValueAndItsAuthor(t *testing.T) {
@@ -119,7 +119,7 @@ func TestSnapshotHoldsTheLatestReadingAndNineEarlierOnes(t *testing.T) {
 
 	require.Len(t, actual, 1)
 	assert.Equal(t, latestID, actual[0].ID)
-	earlierValues := pluck(actual[0].EarlierReadings, func(point gen.TrendPoint) float64 { return point.Value })
+	earlierValues := mapSlice(actual[0].EarlierReadings, func(point gen.TrendPoint) float64 { return point.Value })
 	assert.Equal(t, []float64{10, 9, 8, 7, 6, 5, 4, 3, 2}, earlierValues)
 }
 

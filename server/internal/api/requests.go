@@ -63,12 +63,3 @@ func prepareRequest(next gen.StrictHandlerFunc, _ string) gen.StrictHandlerFunc 
 func getGinContext(ctx context.Context) *gin.Context {
 	return ctx.Value(gin.ContextKey).(*gin.Context)
 }
-
-// mapSlice converts each element. The result is never nil, so it is encoded as an array.
-func mapSlice[From, To any](values []From, convert func(From) To) []To {
-	converted := make([]To, len(values))
-	for index, value := range values {
-		converted[index] = convert(value)
-	}
-	return converted
-}

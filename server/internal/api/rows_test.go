@@ -12,7 +12,7 @@ import (
 )
 
 func (f *crabFixture) listRowNames() []string {
-	return pluck(f.GetSnapshot().Rows, func(row gen.Row) string { return row.Name })
+	return mapSlice(f.GetSnapshot().Rows, func(row gen.Row) string { return row.Name })
 }
 
 func TestCreateRowRejectsANameThatDiffersOnlyInCaseSpaceOrComposition(t *testing.T) {

@@ -9,7 +9,7 @@ import (
 )
 
 func (h *handler) SignIn(ctx context.Context, request gen.SignInRequestObject) (gen.SignInResponseObject, error) {
-	email, err := h.admitEmail(ctx, passwordLimit, request.Body.Email)
+	email, err := h.enforceEmailLimit(ctx, passwordLimit, request.Body.Email)
 	if err != nil {
 		return nil, err
 	}

@@ -11,7 +11,7 @@ import (
 )
 
 func (h *handler) SignUp(ctx context.Context, request gen.SignUpRequestObject) (gen.SignUpResponseObject, error) {
-	email, err := h.admitEmail(ctx, codeMailLimit, request.Body.Email)
+	email, err := h.enforceEmailLimit(ctx, codeMailLimit, request.Body.Email)
 	if err != nil {
 		return nil, err
 	}
@@ -30,12 +30,20 @@ func (h *handler) SignUp(ctx context.Context, request gen.SignUpRequestObject) (
 }
 
 func (h *handler) VerifyEmail(ctx context.Context, request gen.VerifyEmailRequestObject) (gen.VerifyEmailResponseObject, error) {
-	email, err := h.admitEmail(ctx, codeCheckLimit, request.Body.Email)
+	email, err := h.enforceEmailLimit(ctx, codeCheckLimit, request.Body.Email)
 	if err != nil {
 		return nil, err
 	}
+	var passwordHash *string
+	if request.Body.Password != nil {
+		hash, err := h.hashPassword("password", *request.Body.Password)
+		if err != nil {
+			return nil, err
+		}
+		passwordHash = &hash
+	}
 	code := h.buildMailCode(domain.PurposeVerification, email, request.Body.Code)
-	return gen.VerifyEmail204Response{}, h.store.VerifyEmail(ctx, email, code)
+	return gen.VerifyEmail204Response{}, h.store.VerifyEmail(ctx, email, code, passwordHash)
 }
 
 func (h *handler) ResendCode(ctx context.Context, request gen.ResendCodeRequestObject) (gen.ResendCodeResponseObject, error) {
@@ -43,7 +51,7 @@ func (h *handler) ResendCode(ctx context.Context, request gen.ResendCodeRequestO
 }
 
 func (h *handler) sendMailCode(ctx context.Context, purpose domain.CodePurpose, typedEmail string) error {
-	email, err := h.admitEmail(ctx, codeMailLimit, typedEmail)
+	email, err := h.enforceEmailLimit(ctx, codeMailLimit, typedEmail)
 	if err != nil {
 		return err
 	}
@@ -55,8 +63,8 @@ func (h *handler) buildMailCode(purpose domain.CodePurpose, email, digits string
 	return domain.MailCode{Purpose: purpose, Digits: digits, Hash: h.tokens.HashMailCode(email, digits)}
 }
 
-// admitEmail normalizes typedEmail and counts the request against that account's limit.
-func (h *handler) admitEmail(ctx context.Context, limit rateLimit, typedEmail string) (string, error) {
+// enforceEmailLimit counts the request against the account's limit, and returns its normalized address.
+func (h *handler) enforceEmailLimit(ctx context.Context, limit rateLimit, typedEmail string) (string, error) {
 	email, err := domain.NormalizeEmail(typedEmail)
 	if err != nil {
 		return "", err

@@ -104,6 +104,42 @@ func TestSignUpAgainLeavesVerifiedAccountUnchanged(t *testing.T) {
 	signIn(server, account.Email, testutil.Password).RequireSuccess()
 }
 
+func verifyEmailWithPassword(server *testutil.Server, code, password string) *testutil.Reply {
+	return server.Anonymous.Post("/auth/verify", testutil.Object{"email": newEmail, "code": code, "password": password})
+}
+
+func TestVerifyDiscardsThePasswordOfAnotherClientsSignUp(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	startSignUp(server)
+	signUp(server, newEmail, "second password").RequireSuccess()
+
+	verifyEmailWithPassword(server, server.ReadMailCode(), testutil.Password).RequireSuccess()
+
+	signIn(server, newEmail, "second password").RequireError(http.StatusUnauthorized, domain.CodeInvalidCredentials)
+	signIn(server, newEmail, testutil.Password).RequireSuccess()
+}
+
+func TestVerifyAgainKeepsThePassword(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	code := startSignUp(server)
+	verifyEmail(server, newEmail, code).RequireSuccess()
+
+	verifyEmailWithPassword(server, code, "second password").RequireSuccess()
+
+	signIn(server, newEmail, testutil.Password).RequireSuccess()
+}
+
+func TestSignInAcceptsThePasswordWithDecomposedAccents(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	signUp(server, newEmail, "cua bi\u1ec3n 123").RequireSuccess()
+	verifyEmail(server, newEmail, server.ReadMailCode()).RequireSuccess()
+
+	signIn(server, newEmail, "cua bie\u0302\u0309n 123").RequireSuccess()
+}
+
 func TestPublicRepliesRevealNoAccount(t *testing.T) {
 	t.Parallel()
 	server := testutil.NewServer(t)

@@ -31,7 +31,7 @@ func TestStatusEventThatArrivesLateCorrectsThePreviousStatuses(t *testing.T) {
 
 	f.changeStatus("Moulting", getMinutesAgo(10))
 
-	actual := pluck(f.listEntries(), func(entry gen.TimelineEntry) *uuid.UUID { return entry.PreviousStatusID })
+	actual := mapSlice(f.listEntries(), func(entry gen.TimelineEntry) *uuid.UUID { return entry.PreviousStatusID })
 	assert.Equal(t, []*uuid.UUID{new(f.GetStatusID("Moulting")), new(f.GetStatusID("Healthy")), nil}, actual)
 }
 

@@ -13,7 +13,7 @@ import (
 )
 
 func (f *crabFixture) listStatusNames() []string {
-	return pluck(f.GetSnapshot().Statuses, func(status gen.CrabStatus) string { return status.Name })
+	return mapSlice(f.GetSnapshot().Statuses, func(status gen.CrabStatus) string { return status.Name })
 }
 
 func (f *crabFixture) createStatus(name string) *testutil.Reply {

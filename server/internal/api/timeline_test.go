@@ -35,7 +35,7 @@ func TestTimelineOfACrabFollowsItsTransfers(t *testing.T) {
 
 	entries := f.getTimeline("crabId=%s", newCrabID).Entries
 
-	actual := pluck(entries, func(entry gen.TimelineEntry) uuid.UUID { return *entry.CrabID })
+	actual := mapSlice(entries, func(entry gen.TimelineEntry) uuid.UUID { return *entry.CrabID })
 	assert.Equal(t, []uuid.UUID{newCrabID, f.crabID, f.crabID}, actual)
 }
 
@@ -47,7 +47,7 @@ func TestTimelineOfABoxHoldsAllItsCrabs(t *testing.T) {
 
 	entries := f.getTimeline("boxId=%s", f.boxIDs[0]).Entries
 
-	actual := pluck(entries, func(entry gen.TimelineEntry) uuid.UUID { return *entry.CrabID })
+	actual := mapSlice(entries, func(entry gen.TimelineEntry) uuid.UUID { return *entry.CrabID })
 	assert.Equal(t, []uuid.UUID{nextCrabID, f.crabID, f.crabID}, actual)
 }
 

@@ -51,7 +51,7 @@ func TestTransferEntriesNameTheOtherBox(t *testing.T) {
 	f := newCrabFixture(t)
 	f.TransferCrab(f.crabID, f.boxIDs[1])
 
-	actual := pluck(f.listEntries(), func(entry gen.TimelineEntry) *string { return entry.TransferBoxCode })
+	actual := mapSlice(f.listEntries(), func(entry gen.TimelineEntry) *string { return entry.TransferBoxCode })
 	assert.Equal(t, []*string{new("A-001"), new("A-002"), nil}, actual)
 }
 

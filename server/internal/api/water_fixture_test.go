@@ -3,6 +3,7 @@ package api_test
 import (
 	"encoding/csv"
 	"fmt"
+	"maps"
 	"strings"
 	"testing"
 	"time"
@@ -84,9 +85,7 @@ func (f *waterFixture) getReport(period, date string) gen.WaterReport {
 func mergeFields(objects ...testutil.Object) testutil.Object {
 	merged := testutil.Object{}
 	for _, object := range objects {
-		for name, value := range object {
-			merged[name] = value
-		}
+		maps.Copy(merged, object)
 	}
 	return merged
 }

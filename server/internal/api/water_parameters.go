@@ -127,17 +127,3 @@ func toParameterPresetReply(preset domain.WaterParameter) gen.WaterParameterInpu
 		AdviceHigh:    parameter.AdviceHigh,
 	}
 }
-
-func toOptionalFloat(value *domain.Thousandths) *float64 {
-	if value == nil {
-		return nil
-	}
-	return new(value.Float())
-}
-
-func toOptionalText(text string) *string {
-	if text == "" {
-		return nil
-	}
-	return &text
-}

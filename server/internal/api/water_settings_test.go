@@ -17,7 +17,7 @@ func TestNewFarmHasDefaultParametersAndSystem(t *testing.T) {
 	t.Parallel()
 	actual := newWaterFixture(t).GetSnapshot()
 
-	limits := pluck(actual.Parameters, func(p gen.WaterParameter) []any {
+	limits := mapSlice(actual.Parameters, func(p gen.WaterParameter) []any {
 		return []any{p.Name, p.Unit, p.Decimals, p.ValidMax, *p.WarningLow, *p.TargetLow, *p.TargetHigh, *p.WarningHigh, *p.ParameterType}
 	})
 	assert.Equal(t, [][]any{

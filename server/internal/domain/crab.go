@@ -61,9 +61,3 @@ type CrabRecord struct {
 	Weights []TimelineEntry
 	Issues  []IssueDetail
 }
-
-// isLatest reports whether a value timed at replaces one timed currentAt.
-// On equal times the later arrival wins.
-func isLatest(at time.Time, currentAt *time.Time) bool {
-	return currentAt == nil || !at.Before(*currentAt)
-}

@@ -117,3 +117,18 @@ func omitEmpty(text *string) *string {
 	}
 	return text
 }
+
+// validateBeforeArchiving accepts an archived record for an item that was queued before the archiving.
+func validateBeforeArchiving(field string, at time.Time, archivedAt *time.Time) *FieldError {
+	if archivedAt != nil && !at.Before(*archivedAt) {
+		return RejectItem(field, FieldArchived, "%s was archived at %s, and at %s is not earlier",
+			field, archivedAt.Format(time.RFC3339), at.Format(time.RFC3339))
+	}
+	return nil
+}
+
+// isLatest reports whether a value timed at replaces one timed currentAt.
+// On equal times the later arrival wins.
+func isLatest(at time.Time, currentAt *time.Time) bool {
+	return currentAt == nil || !at.Before(*currentAt)
+}

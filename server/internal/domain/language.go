@@ -17,3 +17,17 @@ func LanguageOrDefault[T ~string](language *T) Language {
 	}
 	return Language(*language)
 }
+
+// translations holds one text in every language.
+type translations struct{ en, vi, id string }
+
+func (t translations) selectText(language Language) string {
+	switch language {
+	case Vietnamese:
+		return t.vi
+	case Indonesian:
+		return t.id
+	default:
+		return t.en
+	}
+}

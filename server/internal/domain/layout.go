@@ -1,6 +1,7 @@
 package domain
 
 import (
+	"cmp"
 	"crypto/rand"
 	"fmt"
 	"slices"
@@ -28,14 +29,10 @@ type Row struct {
 
 // ValidateRow checks a new or edited row against the farm's other rows.
 func ValidateRow(row Row, others []Row) error {
-	if len(others) >= MaxRowCount {
-		return RejectField("name", FieldLimitReached, "a farm has at most %d rows", MaxRowCount)
-	}
-	otherNames := make([]string, len(others))
-	for index, other := range others {
-		otherNames[index] = other.Name
-	}
-	return ValidateUniqueName("name", row.Name, otherNames)
+	return cmp.Or(
+		validateRecordCount(len(others), MaxRowCount, "rows"),
+		validateUniqueName("name", row.Name, others, func(other Row) string { return other.Name }),
+	)
 }
 
 // Box holds at most one active crab. Its Code and QRToken never change, as labels are printed.

@@ -9,11 +9,6 @@ import (
 	"github.com/google/uuid"
 )
 
-const (
-	decigramsPerGram     = 10
-	decigramsPerKilogram = 10_000
-)
-
 // ProductionTotals holds the counts and sums from which every production figure is derived.
 type ProductionTotals struct {
 	StockedCount       int

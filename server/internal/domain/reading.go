@@ -100,15 +100,6 @@ func NewReading(item ReadingItem, settings WaterSettings) (Reading, *FieldError)
 	)
 }
 
-// validateBeforeArchiving accepts an archived record for an item that was queued before the archiving.
-func validateBeforeArchiving(field string, at time.Time, archivedAt *time.Time) *FieldError {
-	if archivedAt != nil && !at.Before(*archivedAt) {
-		return RejectItem(field, FieldArchived, "%s was archived at %s, and at %s is not earlier",
-			field, archivedAt.Format(time.RFC3339), at.Format(time.RFC3339))
-	}
-	return nil
-}
-
 // ReadingVoid withdraws a wrong reading from every figure.
 type ReadingVoid struct {
 	ItemHeader

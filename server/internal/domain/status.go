@@ -1,6 +1,7 @@
 package domain
 
 import (
+	"cmp"
 	"slices"
 	"time"
 
@@ -36,19 +37,15 @@ func (s CrabStatus) IsActive() bool { return s.ArchivedAt == nil }
 
 // ValidateStatus checks a new or edited status against the farm's other statuses.
 func ValidateStatus(status CrabStatus, others []CrabStatus) error {
-	if len(others) >= MaxStatusCount {
-		return RejectField("name", FieldLimitReached, "a farm has at most %d statuses", MaxStatusCount)
-	}
 	if !status.IsActive() {
 		if err := ValidateActiveStatusRemains("archived", others); err != nil {
 			return err
 		}
 	}
-	otherNames := make([]string, len(others))
-	for index, other := range others {
-		otherNames[index] = other.Name
-	}
-	return ValidateUniqueName("name", status.Name, otherNames)
+	return cmp.Or(
+		validateRecordCount(len(others), MaxStatusCount, "statuses"),
+		validateUniqueName("name", status.Name, others, func(other CrabStatus) string { return other.Name }),
+	)
 }
 
 // ValidateActiveStatusRemains rejects a change that leaves no status for a new crab.
@@ -62,7 +59,7 @@ func ValidateActiveStatusRemains(field string, remaining []CrabStatus) error {
 // ValidateSymptoms rejects a list that holds a symptom twice.
 func ValidateSymptoms(symptoms []string) error {
 	for index, symptom := range symptoms {
-		if err := ValidateUniqueName("symptoms", symptom, symptoms[:index]); err != nil {
+		if err := validateUniqueName("symptoms", symptom, symptoms[:index], func(other string) string { return other }); err != nil {
 			return err
 		}
 	}

@@ -2,7 +2,6 @@ package domain
 
 import (
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 )
@@ -43,8 +42,5 @@ func (e StatusEvent) validateStatus(statuses []CrabStatus) *FieldError {
 	if index < 0 {
 		return RejectUnknownID("statusId", e.StatusID)
 	}
-	if archivedAt := statuses[index].ArchivedAt; archivedAt != nil && !e.At.Before(*archivedAt) {
-		return RejectItem("statusId", FieldArchived, "statusId %s was archived at %s", e.StatusID, archivedAt.Format(time.RFC3339))
-	}
-	return nil
+	return validateBeforeArchiving("statusId", e.At, statuses[index].ArchivedAt)
 }

@@ -58,7 +58,7 @@ func (s SeriesAlertState) applyReadings(readings []Reading, limits WarningLimits
 	isStillAlerted = s.IsAlerted && s.LatestValue != nil && limits.IsOutOfRange(*s.LatestValue)
 	latestAt := s.LatestAt
 	for _, reading := range readings {
-		if reading.SeriesKey != s.SeriesKey || (latestAt != nil && reading.At.Before(*latestAt)) {
+		if reading.SeriesKey != s.SeriesKey || !isLatest(reading.At, latestAt) {
 			continue
 		}
 		latest, latestAt = &reading, &reading.At

@@ -32,14 +32,11 @@ type WaterParameter struct {
 
 // ValidateParameter checks a new or edited parameter against the farm's other parameters.
 func ValidateParameter(parameter WaterParameter, others []WaterParameter) error {
-	if len(others) >= MaxParameterCount {
-		return RejectField("name", FieldLimitReached, "a farm has at most %d water parameters", MaxParameterCount)
-	}
-	otherNames := make([]string, len(others))
-	for index, other := range others {
-		otherNames[index] = other.Name
-	}
-	return cmp.Or(ValidateUniqueName("name", parameter.Name, otherNames), parameter.validateLimits())
+	return cmp.Or(
+		validateRecordCount(len(others), MaxParameterCount, "water parameters"),
+		validateUniqueName("name", parameter.Name, others, func(other WaterParameter) string { return other.Name }),
+		parameter.validateLimits(),
+	)
 }
 
 // ValidateUnitChange rejects a unit that would relabel the stored parameter's readings.

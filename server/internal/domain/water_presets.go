@@ -3,19 +3,6 @@ package domain
 // defaultParameterCount is the number of leading presets that a new farm starts with.
 const defaultParameterCount = 3
 
-type translations struct{ en, vi, id string }
-
-func (t translations) selectText(language Language) string {
-	switch language {
-	case Vietnamese:
-		return t.vi
-	case Indonesian:
-		return t.id
-	default:
-		return t.en
-	}
-}
-
 type parameterPreset struct {
 	parameterType               ParameterType
 	name, adviceLow, adviceHigh translations

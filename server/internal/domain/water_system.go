@@ -1,6 +1,7 @@
 package domain
 
 import (
+	"cmp"
 	"slices"
 	"time"
 
@@ -22,15 +23,11 @@ func (s WaterSystem) IsActive() bool { return s.ArchivedAt == nil }
 
 // ValidateSystem checks a new or edited system against the farm's other systems.
 func ValidateSystem(system WaterSystem, others []WaterSystem) error {
-	if len(others) >= MaxSystemCount {
-		return RejectField("name", FieldLimitReached, "a farm has at most %d water systems", MaxSystemCount)
-	}
 	if !system.IsActive() && !slices.ContainsFunc(others, WaterSystem.IsActive) {
 		return RejectField("archived", FieldLastActive, "the last active water system cannot be archived")
 	}
-	otherNames := make([]string, len(others))
-	for index, other := range others {
-		otherNames[index] = other.Name
-	}
-	return ValidateUniqueName("name", system.Name, otherNames)
+	return cmp.Or(
+		validateRecordCount(len(others), MaxSystemCount, "water systems"),
+		validateUniqueName("name", system.Name, others, func(other WaterSystem) string { return other.Name }),
+	)
 }

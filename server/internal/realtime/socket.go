@@ -13,11 +13,11 @@ import (
 const (
 	// bearerProtocol precedes the access token in the client's list of subprotocols. A browser's
 	// WebSocket cannot set a header, and a token in the URL would reach logs.
-	bearerProtocol     = "bearer"
-	pingInterval       = 25 * time.Second
-	pongTimeout        = 60 * time.Second
-	writeTimeout       = 10 * time.Second
-	maxMessageByteSize = 512
+	bearerProtocol      = "bearer"
+	pingInterval        = 25 * time.Second
+	pongTimeout         = 60 * time.Second
+	writeTimeout        = 10 * time.Second
+	maxMessageByteCount = 512
 )
 
 // RevisionReader returns the farm's revision, or an error once the caller has lost access.
@@ -31,7 +31,7 @@ func GetBearerToken(request *http.Request) string {
 	return ""
 }
 
-// Serve upgrades request and announces the revisions of the caller's farm until either side
+// Serve upgrades request and sends the revisions of the caller's farm until either side
 // closes. It returns an error only before the upgrade, when a reply can still be written.
 func (h *Hub) Serve(writer http.ResponseWriter, request *http.Request, caller domain.Caller, readRevision RevisionReader) error {
 	// Subscribing precedes the read, so that no write or revocation falls between them.
@@ -63,13 +63,13 @@ func (h *Hub) Serve(writer http.ResponseWriter, request *http.Request, caller do
 		defer cancel()
 		readUntilClosed(socket)
 	}()
-	closeCode := announceRevisions(ctx, socket, subscriber, revision, readRevision)
+	closeCode := sendRevisions(ctx, socket, subscriber, revision, readRevision)
 	_ = socket.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(closeCode, ""), time.Now().Add(writeTimeout))
 	return nil
 }
 
-// announceRevisions is the socket's only writer. It returns the code to close it with.
-func announceRevisions(ctx context.Context, socket *websocket.Conn, subscriber *subscription, revision int64, readRevision RevisionReader) int {
+// sendRevisions is the socket's only writer. It returns the code to close it with.
+func sendRevisions(ctx context.Context, socket *websocket.Conn, subscriber *subscription, revision int64, readRevision RevisionReader) int {
 	pingTicker := time.NewTicker(pingInterval)
 	defer pingTicker.Stop()
 	for err := writeRevision(socket, revision); err == nil; {
@@ -104,7 +104,7 @@ func writeRevision(socket *websocket.Conn, revision int64) error {
 // readUntilClosed discards messages; reading is what processes pongs and the client's close frame.
 func readUntilClosed(socket *websocket.Conn) {
 	extendDeadline := func(string) error { return socket.SetReadDeadline(time.Now().Add(pongTimeout)) }
-	socket.SetReadLimit(maxMessageByteSize)
+	socket.SetReadLimit(maxMessageByteCount)
 	socket.SetPongHandler(extendDeadline)
 	for err := extendDeadline(""); err == nil; {
 		_, _, err = socket.NextReader()

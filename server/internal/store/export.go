@@ -15,22 +15,20 @@ const (
 	exportTimeout            = 10 * time.Minute
 )
 
-var exportSemaphore = make(chan struct{}, maxConcurrentExportCount)
-
 // RowWriter receives one row of an export. A cell is nil, a string, a number, a bool or a time.
 type RowWriter = func(cells ...any) error
 
 // runExport is readConsistently for a read that writes to a client as it goes.
 func (s *Store) runExport(ctx context.Context, read func(db *gorm.DB) error) error {
 	select {
-	case exportSemaphore <- struct{}{}:
+	case s.exportSemaphore <- struct{}{}:
 	case <-ctx.Done():
 		return ctx.Err()
 	}
 	ctx, cancel := context.WithTimeout(ctx, exportTimeout)
 	defer cancel()
 	// The timeout frees the connection even while read is blocked in a write, so it frees the slot too.
-	context.AfterFunc(ctx, func() { <-exportSemaphore })
+	context.AfterFunc(ctx, func() { <-s.exportSemaphore })
 	return s.readConsistently(ctx, read)
 }
 

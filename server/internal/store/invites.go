@@ -38,11 +38,7 @@ func (s *Store) CreateInvite(ctx context.Context, farmID uuid.UUID, code string)
 // RevokeInvite deletes an open invite.
 func (s *Store) RevokeInvite(ctx context.Context, farmID uuid.UUID, code string) error {
 	_, err := s.writeFarm(ctx, farmID, func(tx *farmTx) error {
-		result := s.selectOpenInvites(tx.DB, farmID).Where("code = ?", code).Delete(&domain.Invite{})
-		if result.Error == nil && result.RowsAffected == 0 {
-			return domain.NewNotFoundError("code", code)
-		}
-		return result.Error
+		return requireRecord(s.selectOpenInvites(tx.DB, farmID).Where("code = ?", code).Delete(&domain.Invite{}), "code", code)
 	})
 	return err
 }
@@ -52,6 +48,9 @@ func (s *Store) AcceptInvite(ctx context.Context, userID uuid.UUID, code string)
 	var invite domain.Invite
 	if err := s.db.WithContext(ctx).Where("code = ?", code).Find(&invite).Error; err != nil {
 		return farm, err
+	}
+	if invite.Code == "" {
+		return farm, errInvalidInvite
 	}
 	_, err = s.writeFarm(ctx, invite.FarmID, func(tx *farmTx) error {
 		isMember, err := hasMember(tx, userID)
@@ -74,7 +73,7 @@ func (s *Store) AcceptInvite(ctx context.Context, userID uuid.UUID, code string)
 		farm, err = getFarm(tx.DB, tx.FarmID)
 		return err
 	})
-	// No farm is found for an unknown code.
+	// The farm has been deleted since the invite was read.
 	if errors.Is(err, domain.ErrNotMember) {
 		return farm, errInvalidInvite
 	}

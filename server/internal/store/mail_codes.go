@@ -34,22 +34,27 @@ func (s *Store) SendMailCode(ctx context.Context, email string, code domain.Mail
 }
 
 // VerifyEmail marks the address as verified. The code stays valid, so a repeated request succeeds.
-func (s *Store) VerifyEmail(ctx context.Context, email string, code domain.MailCode) error {
-	return s.redeemMailCode(ctx, email, code, s.markVerified)
+// A passwordHash that is not nil replaces the one from sign-up, which anyone could have sent.
+func (s *Store) VerifyEmail(ctx context.Context, email string, code domain.MailCode, passwordHash *string) error {
+	return s.redeemMailCode(ctx, email, code, func(db *gorm.DB, userID uuid.UUID) error {
+		return s.markVerified(db, userID, passwordHash)
+	})
 }
 
 // ResetPassword stores passwordHash and ends every session. The code also verifies the address.
 func (s *Store) ResetPassword(ctx context.Context, email string, code domain.MailCode, passwordHash string) error {
 	return s.redeemMailCode(ctx, email, code, func(db *gorm.DB, userID uuid.UUID) error {
-		if err := s.markVerified(db, userID); err != nil {
+		if err := s.markVerified(db, userID, nil); err != nil {
 			return err
 		}
 		return replacePassword(db, userID, passwordHash, uuid.Nil)
 	})
 }
 
-func (s *Store) markVerified(db *gorm.DB, userID uuid.UUID) error {
-	return db.Model(&domain.User{ID: userID}).Where("verified_at IS NULL").Update("verified_at", s.clock.Now()).Error
+// markVerified changes nothing in an account that is already verified.
+func (s *Store) markVerified(db *gorm.DB, userID uuid.UUID, passwordHash *string) error {
+	return db.Exec("UPDATE users SET verified_at = ?, password_hash = coalesce(?, password_hash) WHERE id = ? AND verified_at IS NULL",
+		s.clock.Now(), passwordHash, userID).Error
 }
 
 func (s *Store) replaceMailCode(db *gorm.DB, user domain.User, code domain.MailCode) error {

@@ -39,11 +39,8 @@ func (s *Store) RemoveMember(ctx context.Context, farmID, userID uuid.UUID) erro
 			return domain.RejectField("userId", domain.FieldOwnsFarm, "user %s owns the farm", userID)
 		}
 		result := tx.Where("farm_id = ? AND user_id = ?", farmID, userID).Delete(&membership{})
-		if result.Error != nil {
-			return result.Error
-		}
-		if result.RowsAffected == 0 {
-			return domain.NewNotFoundError("userId", userID)
+		if err := requireRecord(result, "userId", userID); err != nil {
+			return err
 		}
 		return notify(tx.DB, domain.AccessChannel, userID.String())
 	})

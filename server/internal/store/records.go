@@ -1,6 +1,10 @@
 package store
 
 import (
+	"cmp"
+	"slices"
+	"time"
+
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
@@ -9,12 +13,29 @@ import (
 	"brackish/server/internal/domain"
 )
 
-// requireRecord returns the query's error, or a 404 for field when the query found no record.
-func requireRecord(result *gorm.DB, field string, id uuid.UUID) error {
+// requireRecord returns the query's error, or a 404 for field when the statement matched no record.
+func requireRecord(result *gorm.DB, field string, id any) error {
 	if result.Error == nil && result.RowsAffected == 0 {
 		return domain.NewNotFoundError(field, id)
 	}
 	return result.Error
+}
+
+// splitRecords returns the record with id and the other records, or a 404 for field.
+func splitRecords[T any](records []T, field string, id uuid.UUID, getID func(T) uuid.UUID) (match T, others []T, err error) {
+	index := slices.IndexFunc(records, func(record T) bool { return getID(record) == id })
+	if index < 0 {
+		return match, nil, domain.NewNotFoundError(field, id)
+	}
+	return records[index], slices.Concat(records[:index], records[index+1:]), nil
+}
+
+// getArchivedAt keeps the time of an earlier archiving, since queued items are compared with it.
+func getArchivedAt(tx *farmTx, isArchived bool, storedArchivedAt *time.Time) *time.Time {
+	if !isArchived {
+		return nil
+	}
+	return cmp.Or(storedArchivedAt, &tx.Now)
 }
 
 // reorderRecords renumbers sort_index in table. sortedRecords selects its records in their current order.

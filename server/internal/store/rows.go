@@ -2,7 +2,6 @@ package store
 
 import (
 	"context"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -42,12 +41,11 @@ func (s *Store) UpdateRow(ctx context.Context, farmID uuid.UUID, row domain.Row)
 		if err != nil {
 			return err
 		}
-		index := slices.IndexFunc(rows, func(other domain.Row) bool { return other.ID == row.ID })
-		if index < 0 {
-			return domain.NewNotFoundError("rowId", row.ID)
+		stored, others, err := splitRecords(rows, "rowId", row.ID, func(other domain.Row) uuid.UUID { return other.ID })
+		if err != nil {
+			return err
 		}
-		stored := rows[index]
-		if err := domain.ValidateRow(row, slices.Delete(rows, index, index+1)); err != nil {
+		if err := domain.ValidateRow(row, others); err != nil {
 			return err
 		}
 		if err := validateWaterSystemLink(tx, row.WaterSystemID, stored.WaterSystemID); err != nil {

@@ -1,9 +1,7 @@
 package store
 
 import (
-	"cmp"
 	"context"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -24,9 +22,7 @@ func (s *Store) CreateStatus(ctx context.Context, farmID uuid.UUID, status domai
 			return err
 		}
 		status.ID, status.SortIndex = uuid.New(), others[len(others)-1].SortIndex+1
-		if isArchived {
-			status.ArchivedAt = &tx.Now
-		}
+		status.ArchivedAt = getArchivedAt(tx, isArchived, nil)
 		if err := domain.ValidateStatus(status, others); err != nil {
 			return err
 		}
@@ -43,9 +39,7 @@ func (s *Store) UpdateStatus(ctx context.Context, farmID uuid.UUID, status domai
 			return err
 		}
 		status.SortIndex = stored.SortIndex
-		if isArchived {
-			status.ArchivedAt = cmp.Or(stored.ArchivedAt, &tx.Now)
-		}
+		status.ArchivedAt = getArchivedAt(tx, isArchived, stored.ArchivedAt)
 		if err := domain.ValidateStatus(status, others); err != nil {
 			return err
 		}
@@ -103,10 +97,5 @@ func findStatus(tx *farmTx, id uuid.UUID) (status domain.CrabStatus, others []do
 	if err != nil {
 		return status, nil, err
 	}
-	index := slices.IndexFunc(statuses, func(other domain.CrabStatus) bool { return other.ID == id })
-	if index < 0 {
-		return status, nil, domain.NewNotFoundError("statusId", id)
-	}
-	status = statuses[index]
-	return status, slices.Delete(statuses, index, index+1), nil
+	return splitRecords(statuses, "statusId", id, func(status domain.CrabStatus) uuid.UUID { return status.ID })
 }

@@ -31,6 +31,8 @@ type Store struct {
 	db    *gorm.DB
 	pool  *sql.DB
 	clock domain.Clock
+	// exportSemaphore holds one element for each export in progress.
+	exportSemaphore chan struct{}
 }
 
 // Open connects to the database at databaseURL.
@@ -62,7 +64,7 @@ func Open(databaseURL string, clock domain.Clock) (*Store, error) {
 	if err != nil {
 		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
 	}
-	return &Store{db: db, pool: pool, clock: clock}, nil
+	return &Store{db: db, pool: pool, clock: clock, exportSemaphore: make(chan struct{}, maxConcurrentExportCount)}, nil
 }
 
 func scanTimesAsUTC(_ context.Context, connection *pgx.Conn) error {

@@ -3,7 +3,6 @@ package store
 import (
 	"cmp"
 	"context"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -24,9 +23,7 @@ func (s *Store) CreateParameter(ctx context.Context, farmID uuid.UUID, parameter
 		if err != nil {
 			return err
 		}
-		if isArchived {
-			parameter.ArchivedAt = &tx.Now
-		}
+		parameter.ArchivedAt = getArchivedAt(tx, isArchived, nil)
 		if err := domain.ValidateParameter(parameter, others); err != nil {
 			return err
 		}
@@ -42,15 +39,12 @@ func (s *Store) UpdateParameter(ctx context.Context, farmID uuid.UUID, parameter
 		if err != nil {
 			return err
 		}
-		index := slices.IndexFunc(parameters, func(other domain.WaterParameter) bool { return other.ID == parameter.ID })
-		if index < 0 {
-			return domain.NewNotFoundError("parameterId", parameter.ID)
+		stored, others, err := splitRecords(parameters, "parameterId", parameter.ID, func(other domain.WaterParameter) uuid.UUID { return other.ID })
+		if err != nil {
+			return err
 		}
-		stored, others := parameters[index], slices.Concat(parameters[:index], parameters[index+1:])
 		parameter.HasReadings = stored.HasReadings
-		if isArchived {
-			parameter.ArchivedAt = cmp.Or(stored.ArchivedAt, &tx.Now)
-		}
+		parameter.ArchivedAt = getArchivedAt(tx, isArchived, stored.ArchivedAt)
 		if err := cmp.Or(stored.ValidateUnitChange(parameter.Unit), domain.ValidateParameter(parameter, others)); err != nil {
 			return err
 		}

@@ -1,9 +1,7 @@
 package store
 
 import (
-	"cmp"
 	"context"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -24,9 +22,7 @@ func (s *Store) CreateSystem(ctx context.Context, farmID uuid.UUID, name string,
 		if err != nil {
 			return err
 		}
-		if isArchived {
-			system.ArchivedAt = &tx.Now
-		}
+		system.ArchivedAt = getArchivedAt(tx, isArchived, nil)
 		if err := domain.ValidateSystem(system, others); err != nil {
 			return err
 		}
@@ -43,14 +39,12 @@ func (s *Store) UpdateSystem(ctx context.Context, farmID, systemID uuid.UUID, na
 		if err != nil {
 			return err
 		}
-		index := slices.IndexFunc(systems, func(other domain.WaterSystem) bool { return other.ID == systemID })
-		if index < 0 {
-			return domain.NewNotFoundError("systemId", systemID)
+		stored, others, err := splitRecords(systems, "systemId", systemID, func(other domain.WaterSystem) uuid.UUID { return other.ID })
+		if err != nil {
+			return err
 		}
-		if isArchived {
-			system.ArchivedAt = cmp.Or(systems[index].ArchivedAt, &tx.Now)
-		}
-		if err := domain.ValidateSystem(system, slices.Delete(systems, index, index+1)); err != nil {
+		system.ArchivedAt = getArchivedAt(tx, isArchived, stored.ArchivedAt)
+		if err := domain.ValidateSystem(system, others); err != nil {
 			return err
 		}
 		// Without Select, Updates would skip a nil ArchivedAt.

@@ -51,14 +51,14 @@ func decodeObject(data []byte, target any) (fieldErrors []domain.FieldError, err
 			if field.Type.Kind() != reflect.Pointer {
 				fieldErrors = append(fieldErrors, domain.NewFieldError(name, domain.FieldRequired, "%s is required", name))
 			}
-		} else if err := decodeValue(raw, object.Field(index), field.Tag.Get("normalize") != "false"); err != nil {
+		} else if err := decodeValue(raw, object.Field(index), field.Tag.Get("trim") != "false"); err != nil {
 			fieldErrors = append(fieldErrors, domain.NewFieldError(name, domain.FieldInvalid, "%s is invalid: %.200v", name, err))
 		}
 	}
 	return appendRuleViolations(fieldErrors, target), nil
 }
 
-func decodeValue(raw []byte, value reflect.Value, shouldNormalize bool) error {
+func decodeValue(raw []byte, value reflect.Value, shouldTrim bool) error {
 	if value.Kind() == reflect.Pointer {
 		value.Set(reflect.New(value.Type().Elem()))
 		value = value.Elem()
@@ -67,7 +67,7 @@ func decodeValue(raw []byte, value reflect.Value, shouldNormalize bool) error {
 	case reflect.Slice:
 		return decodeArray(raw, value)
 	case reflect.String:
-		return decodeText(raw, value, shouldNormalize)
+		return decodeText(raw, value, shouldTrim)
 	default:
 		if raw[0] == '"' && len(raw) > maxFormattedByteCount {
 			return fmt.Errorf("value has more than %d bytes", maxFormattedByteCount)

@@ -21,8 +21,8 @@ const (
 
 var errUnstorableText = errors.New("text has a NUL character or is not UTF-8")
 
-// decodeText trims the text and composes its accents, since keyboards differ in both.
-func decodeText(raw []byte, value reflect.Value, shouldNormalize bool) error {
+// decodeText composes the text's accents, since keyboards differ in that. Only a password is not trimmed.
+func decodeText(raw []byte, value reflect.Value, shouldTrim bool) error {
 	// Unmarshal would replace invalid bytes silently.
 	if !utf8.Valid(raw) {
 		return errUnstorableText
@@ -31,10 +31,10 @@ func decodeText(raw []byte, value reflect.Value, shouldNormalize bool) error {
 	if err := json.Unmarshal(raw, &text); err != nil {
 		return err
 	}
-	if shouldNormalize {
-		text = norm.NFC.String(strings.TrimSpace(text))
+	if shouldTrim {
+		text = strings.TrimSpace(text)
 	}
-	value.SetString(text)
+	value.SetString(norm.NFC.String(text))
 	return checkValue(value)
 }
 

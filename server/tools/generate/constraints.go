@@ -67,7 +67,7 @@ func buildTags(name string, schema *openapi3.Schema, isRequired bool) map[string
 		tags["binding"] = strings.Join(rules, ",")
 	}
 	if strings.Contains(strings.ToLower(name), "password") {
-		tags["normalize"] = "false"
+		tags["trim"] = "false"
 	}
 	return tags
 }
