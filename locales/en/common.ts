@@ -1,6 +1,5 @@
 export const common = {
   appName: 'Brackish',
-  add: 'Add',
   all: 'All',
   archive: 'Archive',
   archived: 'Archived',
@@ -19,10 +18,8 @@ export const common = {
   save: 'Save',
   saved: 'Saved',
   search: 'Search',
-  share: 'Share',
   tryAgain: 'Try again',
   undo: 'Undo',
-  view: 'View',
   choose: 'Choose',
   clearSearch: 'Clear search',
   noMatches: 'Nothing matches. Try another word.',

@@ -25,7 +25,8 @@ export const farms = {
   joined: 'You joined {{farmName}}',
   settingsTitle: 'Farm settings',
   alertEmails: 'Out-of-range e-mails',
-  alertEmailsHelp: 'The owner gets one e-mail when a water system’s latest reading goes out of range.',
+  alertEmailsHelp:
+    'The owner gets one e-mail when a water system’s latest reading goes out of range.',
   on: 'On',
   off: 'Off',
   records: 'Records',

@@ -42,7 +42,7 @@ func TestNewFarmNamesItsStatusesAndSymptomsInItsLanguage(t *testing.T) {
 	t.Parallel()
 	owner := testutil.NewServer(t).CreateAccount()
 	for language, expected := range map[string][]string{
-		"en": {"Healthy", "Not eating"}, "vi": {"Khỏe mạnh", "Bỏ ăn"}, "id": {"Sehat", "Tidak mau makan"},
+		"en": {"Healthy", "Not eating"}, "vi": {"Khỏe mạnh", "Bỏ ăn"}, "id": {"Sehat", "Tidak makan"},
 	} {
 		created := testutil.Decode[gen.Farm](owner.Post("/farms", testutil.Object{"name": language, "timezone": "UTC", "language": language}))
 

@@ -9,13 +9,13 @@ type defaultStatusNames struct {
 var statusNamesByLanguage = map[Language]defaultStatusNames{
 	English:    {healthy: "Healthy", moulting: "Moulting", sick: "Sick", softShell: "Soft shell"},
 	Vietnamese: {healthy: "Khỏe mạnh", moulting: "Đang lột", sick: "Bị bệnh", softShell: "Vỏ mềm"},
-	Indonesian: {healthy: "Sehat", moulting: "Ganti kulit", sick: "Sakit", softShell: "Cangkang lunak"},
+	Indonesian: {healthy: "Sehat", moulting: "Molting", sick: "Sakit", softShell: "Soka"},
 }
 
 var symptomsByLanguage = map[Language][]string{
 	English:    {"Not eating", "Lethargy", "Shell spots", "Fouled shell", "Black gills", "Lost limb", "Stuck moult"},
 	Vietnamese: {"Bỏ ăn", "Lờ đờ", "Đốm vỏ", "Đóng rong", "Đen mang", "Rụng càng, chân", "Lột dính vỏ"},
-	Indonesian: {"Tidak mau makan", "Lesu", "Bercak cangkang", "Cangkang berlumut", "Insang hitam", "Kaki atau capit putus", "Gagal ganti kulit"},
+	Indonesian: {"Tidak makan", "Lesu", "Bercak cangkang", "Cangkang berlumut", "Insang hitam", "Kaki atau capit putus", "Gagal molting"},
 }
 
 // NewDefaultStatuses returns the statuses of a new farm.

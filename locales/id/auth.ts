@@ -1,0 +1,46 @@
+import type { Translations } from '../en';
+
+export const auth: Translations['auth'] = {
+  tagline: 'Setiap kepiting, kotak, dan hasil ukur',
+  email: 'Email',
+  emailPlaceholder: 'anda@example.com',
+  password: 'Kata sandi',
+  newPassword: 'Kata sandi baru',
+  passwordRule: 'Minimal {{min}} karakter',
+  displayName: 'Nama Anda',
+  displayNameHelp: 'Tampil di samping entri yang Anda buat',
+  signIn: 'Masuk',
+  forgotPassword: 'Lupa kata sandi?',
+  newHere: 'Pengguna baru?',
+  createAnAccount: 'Daftar',
+  revokedTitle: 'Masuk lagi',
+  revokedMessage:
+    'Sesi Anda berakhir. Entri Anda tersimpan di HP ini dan dikirim setelah Anda masuk.',
+  verifyNow: 'Kirim kode verifikasi',
+  signUpIntro: 'Satu akun untuk semua tambak milik Anda atau tempat Anda bekerja.',
+  signUp: 'Buat akun',
+  verifyTitle: 'Verifikasi email',
+  verifyIntro: 'Masukkan kode 6 angka yang kami kirim ke {{email}}. Kode berlaku 15 menit.',
+  verifyHelp:
+    'Kode belum masuk? Cek folder spam. Jika email ini sudah punya akun, kembali lalu masuk.',
+  verify: 'Verifikasi',
+  code: 'Kode',
+  resendCode: 'Kirim kode baru',
+  codeSent: 'Kode baru sedang dikirim',
+  resetTitle: 'Atur ulang kata sandi',
+  resetIntro: 'Masukkan email akun Anda, lalu kami kirimkan kode.',
+  sendCode: 'Kirim kode',
+  resetCodeIntro:
+    'Jika {{email}} punya akun, kami telah mengirim kode 6 angka. Kode berlaku 15 menit.',
+  newPasswordTitle: 'Buat kata sandi baru',
+  resetPassword: 'Simpan dan masuk',
+  passwordChanged: 'Kata sandi diubah',
+  errors: {
+    emailRequired: 'Masukkan email Anda',
+    emailInvalid: 'Masukkan email seperti anda@example.com',
+    passwordRequired: 'Masukkan kata sandi',
+    passwordTooShort: 'Gunakan minimal {{min}} karakter',
+    passwordTooLong: 'Kata sandi terlalu panjang. Gunakan yang lebih pendek.',
+    codeInvalid: 'Masukkan 6 angka dari email',
+  },
+};

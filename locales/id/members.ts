@@ -1,0 +1,40 @@
+import type { Translations } from '../en';
+
+export const members: Translations['members'] = {
+  title: 'Anggota',
+  people: 'Daftar anggota',
+  you: '{{name}} (Anda)',
+  joinedAt: 'Bergabung: {{time}}',
+  invites: 'Kode undangan',
+  noInvites: 'Tidak ada kode yang belum dipakai. Tiap pekerja perlu kode sendiri.',
+  invite: 'Undang pekerja',
+  inviteTitle: 'Kode undangan',
+  inviteSubtitle: 'Untuk satu pekerja',
+  validUntil: 'Berlaku sampai {{time}}',
+  inviteHelp: 'Pekerja membuat akun Brackish, mengetuk “Gabung tambak”, lalu memasukkan kode ini.',
+  shareCode: 'Bagikan kode',
+  shareMessage:
+    'Gabung ke {{farmName}} di Brackish. Buat akun, ketuk “Gabung tambak”, lalu masukkan kode ini: {{code}}\nKode berlaku sekali, selama 7 hari.',
+  revoke: 'Cabut kode',
+  revokeTitle: 'Cabut {{code}}?',
+  revokeMessage: 'Setelah ini, kode tidak bisa dipakai untuk bergabung.',
+  revoked: 'Kode dicabut',
+  transfer: 'Jadikan pemilik',
+  transferHelp: 'Anda menjadi pekerja',
+  transferTitle: 'Jadikan {{name}} pemilik?',
+  transferMessage:
+    'Anda menjadi pekerja dan tidak bisa lagi mengubah setelan atau anggota tambak. Hanya {{name}} yang bisa mengembalikan kepemilikan.',
+  transferred: '{{name}} kini pemilik tambak',
+  remove: 'Keluarkan dari tambak',
+  removeHelp: 'Entrinya tetap tersimpan',
+  removeTitle: 'Keluarkan {{name}}?',
+  removeMessage:
+    'Aksesnya langsung hilang. Entri yang masih tertunda di HP-nya tidak akan disimpan.',
+  removed: '{{name}} telah dikeluarkan',
+  leave: 'Keluar dari tambak',
+  leaveTitle: 'Keluar dari {{farmName}}?',
+  leaveMessage: 'Entri Anda tetap tersimpan. Untuk kembali, Anda perlu kode undangan baru.',
+  leavePending_one: '{{count}} entri belum terkirim dan tidak akan disimpan jika Anda keluar.',
+  leavePending_other: '{{count}} entri belum terkirim dan tidak akan disimpan jika Anda keluar.',
+  left: 'Anda keluar dari {{farmName}}',
+};

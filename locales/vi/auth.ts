@@ -1,0 +1,46 @@
+import type { Translations } from '../en';
+
+export const auth: Translations['auth'] = {
+  tagline: 'Từng con cua, từng hộp, từng số đo',
+  email: 'Email',
+  emailPlaceholder: 'ban@example.com',
+  password: 'Mật khẩu',
+  newPassword: 'Mật khẩu mới',
+  passwordRule: 'Ít nhất {{min}} ký tự',
+  displayName: 'Tên của bạn',
+  displayNameHelp: 'Hiện bên cạnh các mục bạn ghi',
+  signIn: 'Đăng nhập',
+  forgotPassword: 'Quên mật khẩu?',
+  newHere: 'Người mới?',
+  createAnAccount: 'Đăng ký',
+  revokedTitle: 'Đăng nhập lại',
+  revokedMessage:
+    'Phiên đăng nhập đã hết. Các mục bạn ghi vẫn còn trên máy này và sẽ được gửi khi bạn đăng nhập.',
+  verifyNow: 'Gửi mã xác minh',
+  signUpIntro: 'Một tài khoản dùng cho mọi trại bạn làm chủ hoặc làm việc.',
+  signUp: 'Tạo tài khoản',
+  verifyTitle: 'Xác minh email',
+  verifyIntro: 'Nhập mã 6 số đã gửi đến {{email}}. Mã có hiệu lực trong 15 phút.',
+  verifyHelp:
+    'Chưa có mã? Hãy xem trong thư rác. Nếu email này đã có tài khoản, hãy quay lại và đăng nhập.',
+  verify: 'Xác minh',
+  code: 'Mã',
+  resendCode: 'Gửi mã mới',
+  codeSent: 'Đang gửi mã mới',
+  resetTitle: 'Đặt lại mật khẩu',
+  resetIntro: 'Nhập email của tài khoản để nhận mã.',
+  sendCode: 'Gửi mã',
+  resetCodeIntro:
+    'Nếu {{email}} có tài khoản, mã 6 số đã được gửi đến đó. Mã có hiệu lực trong 15 phút.',
+  newPasswordTitle: 'Chọn mật khẩu mới',
+  resetPassword: 'Lưu và đăng nhập',
+  passwordChanged: 'Đã đổi mật khẩu',
+  errors: {
+    emailRequired: 'Nhập email của bạn',
+    emailInvalid: 'Nhập email dạng ban@example.com',
+    passwordRequired: 'Nhập mật khẩu',
+    passwordTooShort: 'Dùng ít nhất {{min}} ký tự',
+    passwordTooLong: 'Mật khẩu quá dài. Hãy dùng mật khẩu ngắn hơn.',
+    codeInvalid: 'Nhập 6 số trong email',
+  },
+};

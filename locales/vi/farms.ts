@@ -1,0 +1,47 @@
+import type { Translations } from '../en';
+
+export const farms: Translations['farms'] = {
+  pickerTitle: 'Trại của bạn',
+  roles: {
+    owner: 'Chủ trại',
+    worker: 'Nhân viên',
+  },
+  current: 'Đang mở',
+  emptyTitle: 'Chưa có trại',
+  emptyText: 'Tạo trại của bạn, hoặc vào một trại bằng mã mời của chủ trại.',
+  closedTitle: 'Bạn không còn quyền vào {{farmName}}',
+  closedMessage:
+    'Chủ trại đã xóa bạn khỏi trại hoặc xóa trại, nên dữ liệu trại đã được gỡ khỏi máy này. Nếu vẫn làm ở đó, hãy xin mã mời mới.',
+  create: 'Tạo trại',
+  createTitle: 'Trại mới',
+  createIntro:
+    'Trại mới có sẵn bốn trạng thái cua và ba chỉ số nước. Bạn có thể đổi trong Cài đặt.',
+  created: '{{farmName}} đã sẵn sàng',
+  name: 'Tên trại',
+  timeZone: 'Múi giờ',
+  timeZoneHelp: 'Mọi giờ và báo cáo của trại theo múi giờ này',
+  timeZoneRequired: 'Chọn múi giờ của trại',
+  searchTimeZones: 'Tìm thành phố, quốc gia',
+  join: 'Vào một trại',
+  joinIntro: 'Hãy xin chủ trại mã mời. Mỗi mã dùng được một lần, trong 7 ngày.',
+  inviteCode: 'Mã mời',
+  inviteCodeInvalid: 'Nhập đủ {{length}} chữ và số của mã',
+  acceptInvite: 'Vào trại',
+  joined: 'Bạn đã vào {{farmName}}',
+  settingsTitle: 'Cài đặt trại',
+  alertEmails: 'Email báo vượt ngưỡng',
+  alertEmailsHelp: 'Chủ trại nhận một email khi số đo mới nhất của một hệ thống nước vượt ngưỡng.',
+  on: 'Bật',
+  off: 'Tắt',
+  records: 'Dữ liệu',
+  export: 'Xuất toàn bộ dữ liệu',
+  exportHelp: 'Tệp ZIP gồm các bảng tính (CSV)',
+  delete: 'Xóa trại',
+  deleteHelp: 'Với mọi thành viên, cùng toàn bộ dữ liệu',
+  deleteTitle: 'Xóa {{farmName}}?',
+  deleteWarning:
+    'Mọi hộp, cua, số đo và báo cáo sẽ bị xóa với tất cả thành viên. Không thể hoàn tác, nên hãy xuất dữ liệu trước nếu cần.',
+  deleteName: 'Nhập tên trại để xác nhận',
+  deleteForGood: 'Xóa vĩnh viễn',
+  deleted: 'Đã xóa {{farmName}}',
+};

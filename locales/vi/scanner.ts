@@ -1,0 +1,48 @@
+import type { Translations } from '../en';
+
+export const scanner: Translations['scanner'] = {
+  title: 'Quét hộp',
+  torchOn: 'Bật đèn',
+  torchOff: 'Tắt đèn',
+  zoom: 'Thu phóng',
+  typeCode: 'Nhập mã hộp',
+  deniedTitle: 'Chưa cho phép dùng máy ảnh',
+  deniedText: 'Brackish cần máy ảnh để quét nhãn hộp. Bạn cũng có thể tìm hộp theo mã.',
+  allowCamera: 'Cho phép máy ảnh',
+  openSettings: 'Mở cài đặt',
+  cameraFailedTitle: 'Không mở được máy ảnh',
+  cameraFailedText: 'Có thể ứng dụng khác đang dùng máy ảnh. Bạn cũng có thể tìm hộp theo mã.',
+  mode: 'Sau mỗi lần quét',
+  modes: {
+    open: 'Mở hộp',
+    feeding: 'Cho ăn',
+    moult_check: 'Kiểm tra lột',
+    stocking: 'Thả cua',
+  },
+  recorded: {
+    feeding: 'Đã cho {{code}} ăn',
+    moult_check: 'Đã kiểm tra {{code}}',
+    stocking: 'Đã thả cua vào {{code}}',
+  },
+  counts: {
+    feeding: 'Đã cho ăn {{count}}',
+    moult_check: 'Đã kiểm tra {{count}}',
+    stocking: 'Đã thả {{count}}',
+  },
+  fedAgain: 'Đã cho {{code}} ăn thêm (lần trước lúc {{time}})',
+  duplicate: '{{code}} đã quét rồi',
+  empty: '{{code}} đang trống',
+  occupied: '{{code}} đã có cua',
+  notAlive: 'Không cho {{code}} ăn khi đang ở trạng thái {{status}}',
+  undone: 'Đã hoàn tác lần quét {{code}}',
+  undoFailed: 'Không kịp hoàn tác {{code}}',
+  stockingOptions: 'Cân nặng, giới tính và lô',
+  noStockingOptions: 'Chưa đặt',
+  failures: {
+    notBoxCode: 'Không phải mã hộp',
+    noAccess: 'Không có quyền',
+    otherFarm: 'Hộp này thuộc một trại khác của bạn',
+    deletedBox: 'Hộp này không còn nữa',
+    notSynced: 'Hộp này chưa có trên máy. Hãy kết nối mạng rồi quét lại.',
+  },
+};

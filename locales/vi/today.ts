@@ -1,0 +1,67 @@
+import type { Translations } from '../en';
+
+export const today: Translations['today'] = {
+  needsAttention: 'Cần chú ý',
+  allClear: 'Mọi thứ đều ổn',
+  allClearText: 'Hiện không có thời hạn, vấn đề sức khỏe hay số đo nước nào cần xử lý.',
+  noBoxesText: 'Danh sách này không còn hộp nào.',
+  noCrabs: 'Chưa có cua để cho ăn. Chạm tên dãy ở thẻ Hộp để thả cua.',
+  overdue: 'quá hạn {{duration}}',
+  remaining: 'còn {{duration}}',
+  elapsed: 'đã {{duration}}',
+  notAliveHint: 'Lấy từng con ra hoặc đổi trạng thái',
+  feeding: {
+    title: 'Cho ăn hôm nay',
+    start: 'Bắt đầu',
+    progress_one: '{{fedCount}}/{{count}} con',
+    progress_other: '{{fedCount}}/{{count}} con',
+    allFed: 'Đã xong mọi dãy',
+    oneRowLeft: 'Còn dãy {{name}}',
+    twoRowsLeft: 'Còn dãy {{first}} và {{second}}',
+    rowsLeft: 'Còn {{count}} dãy',
+    byRow: 'Cho ăn theo dãy',
+    rowProgress: 'Đã cho ăn {{fedCount}}/{{count}}',
+  },
+  unfinished: {
+    feeding: 'Cho ăn nốt dãy {{name}}',
+    moult_check: 'Kiểm tra nốt dãy {{name}}',
+    detail_one: '{{count}} ngoại lệ chưa lưu · {{time}}',
+    detail_other: '{{count}} ngoại lệ chưa lưu · {{time}}',
+  },
+  boxAlerts: {
+    status_change_one: '{{status}}: {{count}} con đến hạn',
+    status_change_other: '{{status}}: {{count}} con đến hạn',
+    last_check_one: '{{status}}: {{count}} con cần kiểm tra',
+    last_check_other: '{{status}}: {{count}} con cần kiểm tra',
+    notAlive_one: '{{status}}: {{count}} con cần lấy ra',
+    notAlive_other: '{{status}}: {{count}} con cần lấy ra',
+  },
+  reading: {
+    outOfRange: '{{name}} vượt ngưỡng',
+    high: '{{name}} cao hơn mục tiêu',
+    low: '{{name}} thấp hơn mục tiêu',
+  },
+  issues: {
+    title_one: '{{count}} vấn đề chưa xong',
+    title_other: '{{count}} vấn đề chưa xong',
+    worstRow: '{{count}} ở dãy {{name}}',
+  },
+  untested: {
+    title: '{{name}} chưa được đo',
+    lastReading: 'Đo lần cuối {{duration}} trước',
+    noReading: 'Chưa có số đo',
+  },
+  figures: {
+    liveCount: 'Cua sống',
+    checkedCount: 'Kiểm tra hôm nay',
+    stockedTodayCount: 'Thả hôm nay',
+    emptyBoxCount: 'Hộp trống',
+  },
+  reminders: {
+    offer: 'Máy có thể nhắc bạn ngay trước khi cua đến hạn.',
+    allow: 'Bật nhắc nhở',
+    openSettings: 'Bật thông báo trong Cài đặt',
+    body: 'Đến hạn lúc {{time}}: {{codes}}',
+    bodyWithOthers: 'Đến hạn lúc {{time}}: {{codes}} và {{otherCount}} hộp khác',
+  },
+};

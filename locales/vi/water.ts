@@ -1,0 +1,62 @@
+import type { Translations } from '../en';
+
+export const water: Translations['water'] = {
+  bands: {
+    noTarget: 'Chưa có mục tiêu',
+    inRange: 'Đạt',
+    warning: 'Cảnh báo',
+    outOfRange: 'Vượt ngưỡng',
+  },
+  range: '{{low}}–{{high}}',
+  signedRange: '{{low}} đến {{high}}',
+  target: 'Mục tiêu {{limits}}',
+  wholeFarm: 'Cả trại',
+  system: 'Hệ thống nước',
+  addReading: 'Nhập số đo',
+  checkFields: 'Chưa lưu. Hãy xem lại các ô được đánh dấu.',
+  dashboard: {
+    noReading: 'Chưa có số đo',
+    old: 'Số đo cũ: đã {{duration}} chưa đo',
+    otherSystem: '{{system}}: {{value}}',
+    editParameters: 'Chọn chỉ số',
+    noParametersTitle: 'Chưa có chỉ số nước',
+    noParametersOwner: 'Chọn các chỉ số cần đo, như độ mặn hoặc pH.',
+    noParametersWorker: 'Hãy nhờ chủ trại chọn các chỉ số cần đo.',
+  },
+  ammonia: {
+    title: 'Khí độc NH3',
+    estimate: 'Ước tính',
+    inputs: 'Tính từ các số đo này',
+    advice:
+      'Dạng amoniac này gây hại cho cua. Hãy giảm thức ăn, vớt thức ăn thừa và thay một phần nước. Đừng nâng pH vì sẽ độc hơn.',
+    missing: 'Để ước tính cho {{system}}, cần số đo trong 24 giờ qua của: {{names}}.',
+    unknownUnit: 'Không ước tính được khi {{name}} đo bằng “{{unit}}”.',
+  },
+  form: {
+    subtitle: 'Điền ít nhất một giá trị',
+    time: 'Thời gian',
+    useCurrentTime: 'Dùng giờ hiện tại',
+    lastAndTarget: 'Lần trước {{value}} · mục tiêu {{limits}}',
+    last: 'Lần trước {{value}}',
+    noValue: 'Nhập ít nhất một giá trị để lưu.',
+    chooseSystem: 'Chọn hệ thống nước',
+    save: 'Lưu số đo',
+    saved_one: 'Đã lưu số đo',
+    saved_other: 'Đã lưu {{count}} số đo',
+  },
+  list: {
+    title: 'Số đo',
+    emptyTitle: 'Chưa có số đo',
+    emptyText: 'Hãy đo nước và nhập kết quả. Mọi số đo đều hiện ở đây.',
+    pending: 'Đang chờ gửi',
+    void: 'Hủy',
+    voidLabel: 'Hủy {{value}}, {{time}}',
+    voidTitle: 'Hủy số đo này?',
+    voidMessage:
+      '{{value}} ({{time}}) vẫn ở trong danh sách nhưng bị gạch ngang và không còn được tính. Không thể hoàn tác.',
+    voidConfirm: 'Hủy số đo',
+    voided: 'Đã hủy số đo',
+    voidedBy: '{{name}} đã hủy · {{time}}',
+    loadMore: 'Xem số đo cũ hơn',
+  },
+};
