@@ -1,4 +1,5 @@
-import { globSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 import { createFormatter } from './createFormatter';
 import { en } from './en';
@@ -7,7 +8,7 @@ import { vi } from './vi';
 
 type Resource = { [key: string]: string | Resource };
 
-const SOURCE_GLOB = '{app,components,context,domain,locales,services}/**/*.{ts,tsx}';
+const SOURCE_DIRECTORIES = ['app', 'components', 'context', 'domain', 'locales', 'services'];
 /** Matches a template literal such as `box.sex.${value}`. */
 const TEMPLATE_KEY_PATTERN = /`(\w+\.[\w.]*\$\{[^`]*)`/g;
 
@@ -30,8 +31,12 @@ function listPlaceholders(resource: Resource) {
 }
 
 function readProductionSource(): string {
-  return globSync(SOURCE_GLOB)
-    .filter((path) => !path.includes('.test.'))
+  return SOURCE_DIRECTORIES.flatMap((directory) =>
+    readdirSync(directory, { recursive: true, encoding: 'utf8' }).map((path) =>
+      join(directory, path),
+    ),
+  )
+    .filter((path) => /(?<!\.test)\.tsx?$/.test(path))
     .map((path) => readFileSync(path, 'utf8'))
     .join('\n');
 }
