@@ -16,12 +16,15 @@ import { useRepeatFilter } from './useRepeatFilter';
 
 export const NOTICE_DURATION_MS = 5000;
 
+/** `ignored` gives no haptic and leaves the current notice in place. */
+export type ScanOutcome = Notice | 'ignored' | void;
+
 type Props = {
   canSwitchFarm?: boolean;
   /** Ignores every label, for as long as a sheet hides the result of a scan. */
   isPaused?: boolean;
   /** Called once for each scanned box. A returned notice is shown over the camera. */
-  onScanBox(box: Box, hasSwitchedFarm: boolean): Promise<Notice | void> | Notice | void;
+  onScanBox(box: Box, hasSwitchedFarm: boolean): Promise<ScanOutcome> | ScanOutcome;
   onTypeCode(): void;
 };
 
@@ -50,7 +53,7 @@ export function BoxScanner({ canSwitchFarm = false, isPaused, onScanBox, onTypeC
     return () => clearTimeout(timer);
   }, [notice]);
 
-  async function processScan(payload: string): Promise<Notice | void> {
+  async function processScan(payload: string): Promise<ScanOutcome> {
     try {
       const result = await resolveBox(payload);
       if ('box' in result) return await onScanBox(result.box, result.hasSwitchedFarm);
@@ -65,7 +68,7 @@ export function BoxScanner({ canSwitchFarm = false, isPaused, onScanBox, onTypeC
     isResolving.current = true;
     const result = (await processScan(payload)) ?? undefined;
     isResolving.current = false;
-    reportResult(result);
+    if (result !== 'ignored') reportResult(result);
   }
 
   function undoScan({ undo }: Notice) {

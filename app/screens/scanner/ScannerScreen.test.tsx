@@ -183,7 +183,7 @@ describe('a recording mode', () => {
     expect(await screen.findByText('A-003 fed')).toBeOnTheScreen();
   });
 
-  it('ignores a later scan of the same box', async () => {
+  it('keeps Undo on screen when the label comes back into view', async () => {
     const { scan, listItems } = await openMode('Moult check');
     await scan(LABEL);
     await screen.findByText('A-003 checked');
@@ -191,8 +191,20 @@ describe('a recording mode', () => {
 
     await scan(LABEL);
 
-    await screen.findByText('A-003 was already scanned');
+    expect(screen.getByText('Undo')).toBeOnTheScreen();
     expect(listItems()).toHaveLength(1);
+  });
+
+  it('ignores a later scan of the same box', async () => {
+    const { scan } = await openMode('Moult check');
+    await scan(LABEL);
+    await screen.findByText('A-003 checked');
+    advanceUptime(60_000);
+
+    await scan(LABEL);
+
+    await screen.findByText('A-003 was already scanned');
+    expect(screen.getByText('1 checked')).toBeOnTheScreen();
   });
 
   it('deletes the unsent item on Undo', async () => {

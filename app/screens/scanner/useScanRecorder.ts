@@ -16,7 +16,7 @@ import { isFedSince } from '@/domain/feeding';
 import type { Box } from '@/types/api';
 import type { ItemDraft } from '@/types/queue';
 
-import { NOTICE_DURATION_MS } from './BoxScanner';
+import { NOTICE_DURATION_MS, type ScanOutcome } from './BoxScanner';
 import type { Notice } from './ScanNotice';
 
 /** Longer than the notice, so that Undo works for as long as it is shown. */
@@ -60,11 +60,14 @@ export function useScanRecorder(stockingValues: StockingValues) {
     return t(`scanner.recorded.${mode}`, { code });
   }
 
-  async function recordBox(mode: RecordingMode, box: Box): Promise<Notice> {
+  async function recordBox(mode: RecordingMode, box: Box): Promise<ScanOutcome> {
     const { code, crab } = box;
     const timeMs = clock.getNow().getTime();
     const previous = records.findLast((entry) => entry.mode === mode && entry.crabId === crab?.id);
-    if (previous && timeMs - previous.timeMs < DUPLICATE_WINDOW_MS) {
+    const elapsedMs = previous ? timeMs - previous.timeMs : Infinity;
+    // A notice about the repeat would replace the one that offers Undo.
+    if (elapsedMs < UNDO_WINDOW_MS) return 'ignored';
+    if (elapsedMs < DUPLICATE_WINDOW_MS) {
       return { tone: 'warning', message: t('scanner.duplicate', { code }) };
     }
 
