@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { Dimensions } from 'react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { createServices, type Services } from '@/services/createServices';
@@ -20,8 +21,10 @@ declare global {
   interface Window {
     /** Set once the app has started, for the browser console and the end-to-end tests. */
     brackishServices?: Services;
-    /** Lets the benchmark open any screen of the open farm. */
+    /** Lets the benchmark and the screenshots open any screen of the open farm. */
     brackishNavigation?: typeof navigationRef;
+    /** Lets the screenshots simulate a phone's font scale. */
+    brackishDimensions?: Dimensions;
   }
 }
 
@@ -53,6 +56,7 @@ export function createPlatformServices(): Services {
       await services.start();
       window.brackishServices = services;
       window.brackishNavigation = navigationRef;
+      window.brackishDimensions = Dimensions;
     },
   };
 }
