@@ -36,7 +36,7 @@ func listFarmRevisions(t *testing.T, server *testutil.Server) string {
 }
 
 func TestEveryOperationEnforcesItsAccessRule(t *testing.T) {
-	forEachOperation(t, func(t *testing.T, o operation, server *testutil.Server, records *farmRecords) {
+	forEachOperation(t, listOperations(t), func(t *testing.T, o operation, server *testutil.Server, records *farmRecords) {
 		foreignRecords := createFarmRecords(server)
 		removedMember := server.AddWorker(records.Farm)
 		records.Owner.Delete(records.BuildPath("/members/%s", removedMember.UserID)).RequireSuccess()

@@ -24,14 +24,17 @@ type violation struct {
 }
 
 func TestEveryConstraintIsEnforced(t *testing.T) {
-	forEachOperation(t, func(t *testing.T, o operation, _ *testutil.Server, records *farmRecords) {
+	t.Parallel()
+	records := createFarmRecords(testutil.NewServer(t))
+
+	for _, o := range listOperations(t) {
 		for _, input := range o.listInputs() {
 			for _, violation := range listViolations(input) {
 				fields := withField(o.buildValidFields(records), input.name, violation.value)
 
 				reply := o.send(records.Owner.Client, fields)
 
-				description := fmt.Sprintf("%s = %.40q", input.name, fmt.Sprint(violation.value))
+				description := fmt.Sprintf("%s: %s = %.40q", o.OperationID, input.name, fmt.Sprint(violation.value))
 				require.Equal(t, http.StatusUnprocessableEntity, reply.Status, description)
 				assert.Equal(t, []string{input.name + " " + string(violation.expectedCode)}, listFieldCodes(reply), description)
 				if input.location == "item" && input.name != "id" {
@@ -39,7 +42,7 @@ func TestEveryConstraintIsEnforced(t *testing.T) {
 				}
 			}
 		}
-	})
+	}
 }
 
 func listViolations(input operationInput) []violation {

@@ -68,3 +68,14 @@ func TestDeleteFarmAcceptsNameWithDecomposedAccents(t *testing.T) {
 
 	farm.Owner.Post(farm.BuildPath("/deletion"), testutil.Object{"name": "Be\u0302\u0309 1 "}).RequireSuccess()
 }
+
+func TestCreateFarmRejectsAFarmPastTheLimit(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	server.PreventReuse()
+	owner := server.CreateAccount()
+	server.Execute(`INSERT INTO farms (id, name, timezone, owner_id, alert_emails_enabled, created_at)
+		SELECT gen_random_uuid(), number, 'UTC', $1, true, now() FROM generate_series(1, 1000) AS number`, owner.UserID)
+
+	owner.Post("/farms", testutil.Object{"name": "South Shed", "timezone": "UTC"}).RequireFieldError("name", domain.FieldLimitReached)
+}

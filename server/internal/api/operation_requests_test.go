@@ -20,21 +20,29 @@ type operation struct {
 	method, path string
 }
 
-// forEachOperation runs test in parallel for every operation, each on its own server and farm.
-func forEachOperation(t *testing.T, test func(*testing.T, operation, *testutil.Server, *farmRecords)) {
-	t.Parallel()
+func listOperations(t *testing.T) []operation {
 	contract, err := testutil.LoadContract()
 	require.NoError(t, err)
+	cases := buildOperationCases(&farmRecords{worker: &testutil.Account{}})
+	var operations []operation
 	for path, pathItem := range contract.Paths.Map() {
 		for method, definition := range pathItem.Operations() {
-			t.Run(definition.OperationID, func(t *testing.T) {
-				t.Parallel()
-				require.Contains(t, buildOperationCases(&farmRecords{worker: &testutil.Account{}}), definition.OperationID,
-					"the operation is missing from buildOperationCases")
-				server := testutil.NewServer(t)
-				test(t, operation{definition, method, path}, server, createFarmRecords(server))
-			})
+			require.Contains(t, cases, definition.OperationID, "the operation is missing from buildOperationCases")
+			operations = append(operations, operation{definition, method, path})
 		}
+	}
+	return operations
+}
+
+// forEachOperation runs test in parallel for each of operations, each on its own server and farm.
+func forEachOperation(t *testing.T, operations []operation, test func(*testing.T, operation, *testutil.Server, *farmRecords)) {
+	t.Parallel()
+	for _, o := range operations {
+		t.Run(o.OperationID, func(t *testing.T) {
+			t.Parallel()
+			server := testutil.NewServer(t)
+			test(t, o, server, createFarmRecords(server))
+		})
 	}
 }
 

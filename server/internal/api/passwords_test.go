@@ -4,6 +4,8 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+
 	"brackish/server/internal/domain"
 	"brackish/server/internal/testutil"
 )
@@ -88,4 +90,17 @@ func TestChangePasswordRejectsWrongCurrentPassword(t *testing.T) {
 	reply := server.CreateAccount().Post("/me/password", testutil.Object{"currentPassword": "wrong", "newPassword": newPassword})
 
 	reply.RequireFieldError("currentPassword", domain.FieldWrongPassword)
+}
+
+func TestChangePasswordInProgressDoesNotUndoAReset(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	account := server.CreateAccount()
+	authorizedCaller := domain.Caller{UserID: account.UserID, SessionID: account.SessionID}
+	resetPassword(server, account.Email, requestResetCode(server, account.Email)).RequireSuccess()
+
+	err := server.Store.ChangePassword(t.Context(), authorizedCaller, "another hash")
+
+	assert.ErrorIs(t, err, domain.ErrUnauthorized)
+	signIn(server, account.Email, newPassword).RequireSuccess()
 }

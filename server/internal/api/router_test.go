@@ -32,11 +32,12 @@ func TestBodyThatIsNoObjectIsInvalidRequest(t *testing.T) {
 
 func TestBodyPastTheLimitIsRefused(t *testing.T) {
 	t.Parallel()
-	server := testutil.NewServer(t)
+	farm := testutil.NewServer(t).CreateFarm()
 
-	reply := server.Anonymous.Post("/auth/resend-code", testutil.Object{"email": strings.Repeat("a", 4<<20)})
-
-	reply.RequireError(http.StatusRequestEntityTooLarge, domain.CodeBodyTooLarge)
+	// One operation each that names no farm, names it in the path, and names it in the body.
+	for _, path := range []string{"/auth/resend-code", farm.BuildPath("/rows"), "/readings"} {
+		farm.Owner.Post(path, strings.Repeat(" ", 4<<20+1)).RequireError(http.StatusRequestEntityTooLarge, domain.CodeBodyTooLarge)
+	}
 }
 
 func TestTextThatIsNotUTF8IsRejected(t *testing.T) {

@@ -55,3 +55,16 @@ func TestDeleteUserRejectsFarmOwner(t *testing.T) {
 
 	deleteAccount(server.CreateFarm().Owner).RequireFieldError("password", domain.FieldOwnsFarm)
 }
+
+func TestRequestsInProgressOfADeletedUserAreUnauthorized(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	inviteCode, account := server.CreateFarm().CreateInvite(), server.CreateAccount()
+	deleteAccount(account).RequireSuccess()
+
+	_, createErr := server.Store.CreateFarm(t.Context(), account.UserID, "South Shed", "UTC", domain.English)
+	_, acceptErr := server.Store.AcceptInvite(t.Context(), account.UserID, inviteCode)
+
+	assert.ErrorIs(t, createErr, domain.ErrUnauthorized)
+	assert.ErrorIs(t, acceptErr, domain.ErrUnauthorized)
+}

@@ -12,6 +12,9 @@ const (
 	MaxOpenInviteCount = 100
 )
 
+// MaxOwnedFarmCount is the limit for a user.
+const MaxOwnedFarmCount = 1000
+
 // Farm is the unit to which every record and membership belongs.
 type Farm struct {
 	ID                 uuid.UUID

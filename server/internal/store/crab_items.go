@@ -2,7 +2,6 @@ package store
 
 import (
 	"context"
-	"encoding/json"
 
 	"github.com/google/uuid"
 
@@ -102,28 +101,6 @@ func findCrabsWithSuccessors(tx *farmTx, ids []uuid.UUID) ([]domain.Crab, error)
 	successors, err := findByIDs[domain.Crab](tx, lineageIDs,
 		"SELECT * FROM crabs WHERE farm_id = ? AND lineage_id = ANY(?) AND state <> 'transferred'")
 	return append(crabs, successors...), err
-}
-
-// findByIDs runs a query whose parameters are the farm's id and ids, unless ids is empty.
-func findByIDs[T any](tx *farmTx, ids []uuid.UUID, query string) ([]T, error) {
-	if len(ids) == 0 {
-		return nil, nil
-	}
-	var records []T
-	err := tx.Raw(query, tx.FarmID, toIDArray(ids)).Scan(&records).Error
-	return records, err
-}
-
-// execWithJSON runs statement with records as a JSON array in its last parameter, unless it is empty.
-func execWithJSON[T any](tx *farmTx, statement string, records []T, parameters ...any) error {
-	if len(records) == 0 {
-		return nil
-	}
-	encoded, err := json.Marshal(records)
-	if err != nil {
-		return err
-	}
-	return tx.Exec(statement, append(parameters, string(encoded))...).Error
 }
 
 const upsertCrabsSQL = `

@@ -21,6 +21,13 @@ type FarmChanges struct {
 func (s *Store) CreateFarm(ctx context.Context, ownerID uuid.UUID, name, timezone string, language domain.Language) (domain.Farm, error) {
 	farm := domain.Farm{ID: uuid.New(), Name: name, Timezone: timezone, OwnerID: ownerID, AlertEmailsEnabled: true}
 	err := s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
+		ownedFarmCount, err := countOwnedFarms(db, ownerID)
+		if err != nil {
+			return err
+		}
+		if ownedFarmCount >= domain.MaxOwnedFarmCount {
+			return domain.RejectField("name", domain.FieldLimitReached, "a user owns at most %d farms", domain.MaxOwnedFarmCount)
+		}
 		if err := db.Create(&farm).Error; err != nil {
 			return err
 		}
@@ -38,6 +45,15 @@ func (s *Store) CreateFarm(ctx context.Context, ownerID uuid.UUID, name, timezon
 		return createCrabDefaults(tx, language)
 	})
 	return farm, err
+}
+
+// countOwnedFarms locks the user, so that no concurrent request can create another farm.
+func countOwnedFarms(db *gorm.DB, userID uuid.UUID) (farmCount int64, err error) {
+	if err := lockUser(db, userID); err != nil {
+		return 0, err
+	}
+	err = db.Model(&domain.Farm{}).Where("owner_id = ?", userID).Count(&farmCount).Error
+	return farmCount, err
 }
 
 // ListFarms returns the farms that userID belongs to, by name.

@@ -53,6 +53,9 @@ func (s *Store) AcceptInvite(ctx context.Context, userID uuid.UUID, code string)
 		return farm, errInvalidInvite
 	}
 	_, err = s.writeFarm(ctx, invite.FarmID, func(tx *farmTx) error {
+		if err := lockUser(tx.DB, userID); err != nil {
+			return err
+		}
 		isMember, err := hasMember(tx, userID)
 		if err != nil {
 			return err
@@ -73,7 +76,7 @@ func (s *Store) AcceptInvite(ctx context.Context, userID uuid.UUID, code string)
 		farm, err = getFarm(tx.DB, tx.FarmID)
 		return err
 	})
-	// The farm has been deleted since the invite was read.
+	// The invite's farm has been deleted.
 	if errors.Is(err, domain.ErrNotMember) {
 		return farm, errInvalidInvite
 	}

@@ -2,6 +2,7 @@ package store
 
 import (
 	"cmp"
+	"encoding/json"
 	"slices"
 	"time"
 
@@ -62,4 +63,26 @@ func toIDArray(ids []uuid.UUID) pgtype.Array[pgtype.UUID] {
 		elements[index] = pgtype.UUID{Bytes: id, Valid: true}
 	}
 	return toArray(elements)
+}
+
+// findByIDs runs a query whose parameters are the farm's id and ids, unless ids is empty.
+func findByIDs[T any](tx *farmTx, ids []uuid.UUID, query string) ([]T, error) {
+	if len(ids) == 0 {
+		return nil, nil
+	}
+	var records []T
+	err := tx.Raw(query, tx.FarmID, toIDArray(ids)).Scan(&records).Error
+	return records, err
+}
+
+// execWithJSON runs statement with records as a JSON array in its last parameter, unless it is empty.
+func execWithJSON[T any](tx *farmTx, statement string, records []T, parameters ...any) error {
+	if len(records) == 0 {
+		return nil
+	}
+	encoded, err := json.Marshal(records)
+	if err != nil {
+		return err
+	}
+	return tx.Exec(statement, append(parameters, string(encoded))...).Error
 }

@@ -1,11 +1,13 @@
 package store
 
 import (
+	"cmp"
 	"context"
 	"errors"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"brackish/server/internal/domain"
 )
@@ -50,6 +52,13 @@ func getUser(db *gorm.DB, userID uuid.UUID) (domain.User, error) {
 	return user, err
 }
 
+// lockUser keeps the account from being changed or deleted until db's transaction ends. A
+// transaction that also locks farms locks them first.
+func lockUser(db *gorm.DB, userID uuid.UUID) error {
+	_, err := getUser(db.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), userID)
+	return err
+}
+
 // UpdateUser changes the fields that are not nil.
 func (s *Store) UpdateUser(ctx context.Context, userID uuid.UUID, displayName *string, language *domain.Language) (user domain.User, err error) {
 	err = s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
@@ -72,6 +81,14 @@ func (s *Store) UpdateUser(ctx context.Context, userID uuid.UUID, displayName *s
 // ChangePassword stores passwordHash and ends the user's sessions other than the caller's.
 func (s *Store) ChangePassword(ctx context.Context, caller domain.Caller, passwordHash string) error {
 	return s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
+		if err := lockUser(db, caller.UserID); err != nil {
+			return err
+		}
+		// A password reset since the request was authorized has ended the session, and must not be undone.
+		result := db.Where("id = ?", caller.SessionID).Find(&session{})
+		if result.Error != nil || result.RowsAffected == 0 {
+			return cmp.Or[error](result.Error, domain.ErrUnauthorized)
+		}
 		return replacePassword(db, caller.UserID, passwordHash, caller.SessionID)
 	})
 }
@@ -95,8 +112,8 @@ func (s *Store) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 		if err := s.incrementMemberRevisions(db, userID); err != nil {
 			return err
 		}
-		var ownedFarmCount int64
-		if err := db.Model(&domain.Farm{}).Where("owner_id = ?", userID).Count(&ownedFarmCount).Error; err != nil {
+		ownedFarmCount, err := countOwnedFarms(db, userID)
+		if err != nil {
 			return err
 		}
 		if ownedFarmCount > 0 {
