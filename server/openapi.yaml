@@ -2406,7 +2406,7 @@ components:
         survivalPercent:
           type: number
           format: double
-          description: harvested / (harvested + died). Absent when both are 0.
+          description: harvested / (harvested + died), to 1 decimal place. Absent without a harvest.
         meanDaysOnFarm:
           type: number
           format: double

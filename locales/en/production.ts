@@ -19,7 +19,7 @@ export const production = {
     harvestedCount: 'Crabs harvested in the period, whenever they were stocked.',
     diedCount: 'Crabs removed as dead in the period.',
     survivalPercent:
-      'Harvested crabs as a share of those harvested or dead. Crabs still in their boxes do not count yet.',
+      'Harvested crabs as a share of those harvested or dead. Crabs still in their boxes do not count, so it shows only after the first harvest.',
     harvestedKg: 'The harvest weights added up. A crab without one counts at its last weight.',
     feedKg: 'The amounts entered with feedings. A feeding without an amount adds nothing.',
     meanDaysOnFarm: 'Days from stocking to harvest, averaged over the harvested crabs.',

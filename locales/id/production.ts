@@ -21,7 +21,7 @@ export const production: Translations['production'] = {
     harvestedCount: 'Kepiting yang dipanen pada periode ini, kapan pun ditebar.',
     diedCount: 'Kepiting yang diangkat karena mati pada periode ini.',
     survivalPercent:
-      'Persentase kepiting yang dipanen dari jumlah yang dipanen dan mati. Yang masih di kotak belum dihitung.',
+      'Persentase kepiting yang dipanen dari jumlah yang dipanen dan mati. Yang masih di kotak belum dihitung, jadi angka ini baru muncul setelah panen pertama.',
     harvestedKg:
       'Jumlah berat saat panen. Kepiting tanpa berat panen dihitung dengan berat terakhirnya.',
     feedKg: 'Jumlah pakan yang dicatat. Pemberian pakan tanpa jumlah tidak dihitung.',

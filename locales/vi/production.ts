@@ -21,7 +21,7 @@ export const production: Translations['production'] = {
     harvestedCount: 'Số cua thu hoạch trong kỳ, bất kể thả khi nào.',
     diedCount: 'Số cua chết được lấy ra trong kỳ.',
     survivalPercent:
-      'Số cua thu hoạch chia cho tổng số cua thu hoạch và cua chết. Cua còn trong hộp chưa được tính.',
+      'Số cua thu hoạch chia cho tổng số cua thu hoạch và cua chết. Cua còn trong hộp chưa được tính, nên chỉ hiện sau lần thu hoạch đầu tiên.',
     harvestedKg: 'Tổng cân nặng lúc thu hoạch. Con không cân lúc thu được tính theo lần cân cuối.',
     feedKg: 'Tổng lượng thức ăn đã ghi. Lần cho ăn không ghi lượng thì không được cộng.',
     meanDaysOnFarm: 'Số ngày từ lúc thả đến lúc thu, tính trung bình trên số cua đã thu hoạch.',

@@ -19,24 +19,22 @@ export const GROWTH_FIGURES: FigureName[] = [
   'meanWeightGainG',
 ];
 
-/** Formats one figure with its unit. Ratios are shown to one decimal place; weights are exact. */
+/** Formats one figure with its unit. It never rounds: the server has. */
 export function formatProductionFigure(figures: ProductionFigures, name: FigureName): string {
   const figure = figures[name];
   if (figure === undefined) return NO_FIGURE;
 
-  const exactText = formatNumber(figure);
-  const roundedText = formatNumber(Math.round(figure * 10) / 10);
+  const value = formatNumber(figure);
   switch (name) {
     case 'survivalPercent':
-      return i18n.t('production.percent', { value: roundedText });
-    case 'meanDaysOnFarm':
-      return roundedText;
+      return i18n.t('production.percent', { value });
+
     case 'meanWeightGainG':
-      return i18n.t('shell.grams', { value: roundedText });
+      return i18n.t('shell.grams', { value });
     case 'harvestedKg':
     case 'feedKg':
-      return i18n.t('production.kilograms', { value: exactText });
+      return i18n.t('production.kilograms', { value });
     default:
-      return exactText;
+      return value;
   }
 }

@@ -9,6 +9,9 @@ import (
 	"github.com/google/uuid"
 )
 
+// productionRatioScale rounds survival and the means to 1 decimal place.
+const productionRatioScale = 10
+
 // ProductionTotals holds the counts and sums from which every production figure is derived.
 type ProductionTotals struct {
 	StockedCount       int
@@ -48,17 +51,25 @@ type ProductionFigures struct {
 
 // ComputeFigures derives the figures that a report shows.
 func (t ProductionTotals) ComputeFigures() ProductionFigures {
-	harvestedCount := int64(t.HarvestedCount)
 	return ProductionFigures{
 		StockedCount:    t.StockedCount,
 		HarvestedCount:  t.HarvestedCount,
 		DiedCount:       t.DiedCount,
 		HarvestedKg:     float64(t.HarvestedDecigrams) / decigramsPerKilogram,
 		FeedKg:          float64(t.FeedDecigrams) / decigramsPerKilogram,
-		SurvivalPercent: roundQuotient(big.NewInt(100*harvestedCount), harvestedCount+int64(t.DiedCount)),
-		MeanDaysOnFarm:  roundQuotient(big.NewInt(t.DaysOnFarm), harvestedCount),
-		MeanWeightGainG: roundQuotient(big.NewInt(t.GainDecigrams), t.GainCount*decigramsPerGram),
+		SurvivalPercent: t.computeSurvivalPercent(),
+		MeanDaysOnFarm:  roundQuotient(big.NewInt(t.DaysOnFarm), int64(t.HarvestedCount), productionRatioScale),
+		MeanWeightGainG: roundQuotient(big.NewInt(t.GainDecigrams), t.GainCount*decigramsPerGram, productionRatioScale),
 	}
+}
+
+// computeSurvivalPercent returns nil without a harvest: 0% would describe a lot that is still
+// growing as lost.
+func (t ProductionTotals) computeSurvivalPercent() *float64 {
+	if t.HarvestedCount == 0 {
+		return nil
+	}
+	return roundQuotient(big.NewInt(100*int64(t.HarvestedCount)), int64(t.HarvestedCount+t.DiedCount), productionRatioScale)
 }
 
 // LotProduction holds the totals of a lot. Lot is empty for the crabs without one.

@@ -7,8 +7,8 @@ import (
 	"github.com/google/uuid"
 )
 
-// quotientScale rounds a mean or a percentage to 4 decimal places.
-const quotientScale = 10_000
+// waterMeanScale rounds a mean to 4 decimal places.
+const waterMeanScale = 10_000
 
 // ReadingSelection names a parameter's readings in one system, or in all when SystemID is nil.
 type ReadingSelection struct {
@@ -37,7 +37,7 @@ type ReadingStatistics struct {
 
 // ComputeMean returns nil when there are no readings.
 func (s ReadingStatistics) ComputeMean() *float64 {
-	return roundQuotient(s.Sum, int64(s.ReadingCount)*1000)
+	return roundQuotient(s.Sum, int64(s.ReadingCount)*1000, waterMeanScale)
 }
 
 // WaterBucket is one line of a water report.
@@ -66,13 +66,14 @@ func SummarizeBuckets(buckets []WaterBucket) ReadingStatistics {
 	return summary
 }
 
-// roundQuotient divides exactly and rounds half away from zero. It returns nil when divisor is 0.
-func roundQuotient(dividend *big.Int, divisor int64) *float64 {
+// roundQuotient divides exactly and rounds half away from zero to a multiple of 1/scale. It returns
+// nil when divisor is 0.
+func roundQuotient(dividend *big.Int, divisor, scale int64) *float64 {
 	if divisor == 0 {
 		return nil
 	}
-	scaled := new(big.Int).Mul(dividend, big.NewInt(quotientScale))
+	scaled := new(big.Int).Mul(dividend, big.NewInt(scale))
 	scaled.Add(scaled, big.NewInt(int64(dividend.Sign())*(divisor/2)))
 	scaled.Quo(scaled, big.NewInt(divisor))
-	return new(float64(scaled.Int64()) / quotientScale)
+	return new(float64(scaled.Int64()) / float64(scale))
 }
