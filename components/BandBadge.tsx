@@ -13,7 +13,7 @@ export const bandTones: Record<Band, Tone> = {
   outOfRange: 'danger',
 };
 
-export const bandIcons: Record<Band, IconName> = {
+const bandIcons: Record<Band, IconName> = {
   noTarget: 'minus',
   inRange: 'check',
   warning: 'alert',

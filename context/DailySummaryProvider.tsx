@@ -1,7 +1,7 @@
 import { createContext, use, useDeferredValue, useMemo, type ReactNode } from 'react';
 
 import { listAlerts, type Alert } from '@/domain/listAlerts';
-import { summarizeCrabs, type CrabSummary } from '@/domain/summarizeCrabs';
+import { summarizeCrabs, type FarmCrabSummary } from '@/domain/summarizeCrabs';
 
 import { useFarm } from './FarmProvider';
 import { useServices } from './ServicesProvider';
@@ -11,7 +11,7 @@ import { useRequiredContext } from './useRequiredContext';
 
 type DailySummary = {
   now: Date;
-  crabs: CrabSummary;
+  crabs: FarmCrabSummary;
   alerts: Alert[];
   notificationPermission: ReturnType<typeof usePermission>;
 };

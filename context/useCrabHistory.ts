@@ -42,7 +42,7 @@ export function useTimeline(scope: TimelineScope, filter: TimelineFilter) {
     const storedEntries = pages?.flatMap((page) => page.entries) ?? [];
     return mergeTimeline(storedEntries, unreflectedItems, { scope, types, author });
   }, [pages, unreflectedItems, scope, types, author]);
-  return { entries, ...describeQuery(query, pages !== undefined, crabId) };
+  return { entries, ...deriveLoadState(query, pages !== undefined, crabId) };
 }
 
 export function useIssue(issueId: string) {
@@ -52,7 +52,7 @@ export function useIssue(issueId: string) {
   const { data } = query;
   const sources = useSources(query.unreflectedItems);
   const issue = useMemo(() => mergeIssue(issueId, data, sources), [issueId, data, sources]);
-  return { issue, ...describeQuery(query, data !== undefined, issueId) };
+  return { issue, ...deriveLoadState(query, data !== undefined, issueId) };
 }
 
 export function useCrabRecord(crabId: string) {
@@ -63,7 +63,7 @@ export function useCrabRecord(crabId: string) {
   const { data } = query;
   const sources = useSources(query.unreflectedItems);
   const record = useMemo(() => mergeCrabRecord(crabId, data, sources), [crabId, data, sources]);
-  return { record, ...describeQuery(query, data !== undefined, storedCrabId) };
+  return { record, ...deriveLoadState(query, data !== undefined, storedCrabId) };
 }
 
 export function useBoxCrabs(boxId: string) {
@@ -90,7 +90,7 @@ function useSources(items: QueueItem[]) {
 }
 
 /** A failed request is no error while `subjectId` is only in the queue, which holds all of it. */
-function describeQuery<Query extends { error: Error | null; unreflectedItems: QueueItem[] }>(
+function deriveLoadState<Query extends { error: Error | null; unreflectedItems: QueueItem[] }>(
   query: Query,
   hasReply: boolean,
   subjectId: string,

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 
-import { toFarmDate } from '@/domain/farmTime';
-import { getDayStartMs } from '@/domain/feeding';
+import { getDayStartMs, toFarmDate } from '@/domain/farmTime';
 
 import { useFarm } from './FarmProvider';
 import { useNow } from './useNow';

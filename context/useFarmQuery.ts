@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useIsFocused } from '@react-navigation/native';
 
 import { isAbsentFromRevision } from '@/domain/queueItems';
 import type { ApiClient } from '@/services/api/createApiClient';
@@ -20,8 +21,9 @@ type FetchPage<Reply> = (api: ApiClient, farmId: string, cursor?: string) => Pro
 export type FarmQueryStatus = Omit<ReturnType<typeof useFarmQuery>, 'data' | 'unreflectedItems'>;
 
 /**
- * Loads server data of the open farm, and reloads it when the farm changes. Without a connection
- * it returns the copy last stored on the phone.
+ * Loads server data of the open farm, and reloads it when the farm changes or its screen regains
+ * focus. A screen without focus makes no request. Without a connection it returns the copy last
+ * stored on the phone.
  */
 export function useFarmQuery<Reply>(key: readonly unknown[], fetchReply: FetchPage<Reply>) {
   const { pages, hasNextPage, isLoadingNextPage, loadNextPage, ...status } = usePagedFarmQuery(
@@ -41,6 +43,7 @@ export function usePagedFarmQuery<Reply>(
   const { clock } = useServices();
   const session = useSession();
   const isOffline = useIsOffline();
+  const isFocused = useIsFocused();
   const farmId = useFarm().farm.id;
   const values = session.getFarmValues(farmId);
   const copyKey = COPY_KEY_PREFIX + JSON.stringify(key);
@@ -64,6 +67,7 @@ export function usePagedFarmQuery<Reply>(
     queryFn: ({ pageParam }) => loadPage(pageParam),
     initialPageParam: '',
     getNextPageParam: (page) => getNextCursor(page.reply),
+    enabled: isFocused,
   });
   const isUnavailable = remote.isError || isOffline;
   const copy = useQuery({

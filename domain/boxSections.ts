@@ -1,5 +1,5 @@
 import type { Box } from '@/types/api';
-import type { FarmState } from '@/types/farm';
+import type { FarmState, LayoutIndex } from '@/types/farm';
 
 import { listRowBoxes } from './farmState';
 
@@ -26,9 +26,13 @@ export function countBoxesByFilter(boxesById: FarmState['boxesById']): Map<BoxFi
   return counts;
 }
 
+export function getRowSection(layout: LayoutIndex, rowId: string): BoxSection {
+  return { id: rowId, boxIds: layout.boxIdsByRowId.get(rowId) ?? [] };
+}
+
 /** Lists one section for each row, including rows without boxes. */
 export function listRowSections({ rows, layout }: Pick<FarmState, 'rows' | 'layout'>) {
-  return rows.map(({ id }): BoxSection => ({ id, boxIds: layout.boxIdsByRowId.get(id) ?? [] }));
+  return rows.map(({ id }) => getRowSection(layout, id));
 }
 
 /** Lists one section for each row that has a box for which `isIncluded` is true. */

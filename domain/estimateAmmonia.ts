@@ -18,17 +18,17 @@ type InputType = (typeof INPUT_TYPES)[number];
 /** `toBaseUnit` converts to mg/L, pH, °C or ppt. A pattern matches a unit without its spaces. */
 type UnitRule = { pattern: RegExp; toBaseUnit(value: number): number };
 
-const keepValue = (value: number) => value;
+const getSameValue = (value: number) => value;
 
 const UNIT_RULES: Record<InputType, UnitRule[]> = {
-  total_ammonia: [{ pattern: /^(mg-?n?\/l|ppm)(as)?(n|tan)?$/i, toBaseUnit: keepValue }],
-  ph: [{ pattern: /^(ph)?$/i, toBaseUnit: keepValue }],
+  total_ammonia: [{ pattern: /^(mg-?n?\/l|ppm)(as)?(n|tan)?$/i, toBaseUnit: getSameValue }],
+  ph: [{ pattern: /^(ph)?$/i, toBaseUnit: getSameValue }],
   temperature: [
-    { pattern: /^([°º]?c|℃)$/i, toBaseUnit: keepValue },
+    { pattern: /^([°º]?c|℃)$/i, toBaseUnit: getSameValue },
     { pattern: /^([°º]?f|℉)$/i, toBaseUnit: (value) => ((value - 32) * 5) / 9 },
   ],
   salinity: [
-    { pattern: /^(ppt|psu|‰|g\/l|g\/kg)$/i, toBaseUnit: keepValue },
+    { pattern: /^(ppt|psu|‰|g\/l|g\/kg)$/i, toBaseUnit: getSameValue },
     { pattern: /^%$/, toBaseUnit: (value) => value * 10 },
   ],
 };

@@ -2,6 +2,7 @@ import type { Box, Issue, OpenIssue, Severity, Treatment } from '@/types/api';
 import type { FarmState } from '@/types/farm';
 import type { Item, QueueItem } from '@/types/queue';
 
+import { compareNewestFirst } from './farmTime';
 import { isPending } from './queueItems';
 
 /** In rising order. */
@@ -113,7 +114,5 @@ function mergeTreatments(stored: Treatment[], items: QueueItem[], author: IssueS
       ? [{ ...item.payload, ...author, isPending: isPending(item) }]
       : [],
   );
-  return [...queued.reverse(), ...stored].sort(
-    (left, right) => Date.parse(right.at) - Date.parse(left.at),
-  );
+  return [...queued.reverse(), ...stored].sort(compareNewestFirst);
 }

@@ -2,7 +2,7 @@ import { listActive } from './farmState';
 import { HOUR_MS } from './farmTime';
 import {
   getTimeLimitMs,
-  type CrabSummary,
+  type FarmCrabSummary,
   type RowSummary,
   type StatusGroup,
 } from './summarizeCrabs';
@@ -31,7 +31,7 @@ export function buildTimeLimitAlertId(statusId: string): string {
 }
 
 /** Lists what needs attention, the urgent alerts first. */
-export function listAlerts(summary: CrabSummary, water: WaterDetails, now: Date): Alert[] {
+export function listAlerts(summary: FarmCrabSummary, water: WaterDetails, now: Date): Alert[] {
   const systems = listActive(water.parameters).length > 0 ? listSystemStates(water, now) : [];
   const alerts: Alert[] = [
     ...summary.deadlineGroups.flatMap((group) => buildTimeLimitAlert(group, now.getTime()) ?? []),

@@ -1,6 +1,7 @@
 import type { Reading, User } from '@/types/api';
 import type { QueueItem } from '@/types/queue';
 
+import { compareNewestFirst } from './farmTime';
 import { isPending } from './queueItems';
 
 /** Without `systemId`, the scope is the whole farm. */
@@ -35,9 +36,7 @@ export function mergeReadings(
       }
     }
   }
-  return [...readingsById.values()].sort(
-    (left, right) => Date.parse(right.at) - Date.parse(left.at),
-  );
+  return [...readingsById.values()].sort(compareNewestFirst);
 }
 
 export function canVoidReading(reading: Reading, userId: string | undefined, isOwner: boolean) {

@@ -1,8 +1,8 @@
 import type { Box, Crab, CrabStatus, Row } from '@/types/api';
 import type { FarmState } from '@/types/farm';
 
-import { MINUTE_MS } from './farmTime';
-import { getDayStartMs, isFedSince } from './feeding';
+import { getDayStartMs, MINUTE_MS } from './farmTime';
+import { isFedSince } from './feeding';
 
 export type RowSummary = { row: Row; liveCount: number; fedCount: number; issueCount: number };
 
@@ -12,7 +12,7 @@ export type TimedBox = { box: Box; timeMs: number };
 /** `boxes` is in rising order of `timeMs`, and is never empty. */
 export type StatusGroup = { status: CrabStatus; boxes: TimedBox[] };
 
-export type CrabSummary = {
+export type FarmCrabSummary = {
   /** The rows that hold a crab, in the farm's order. */
   rows: RowSummary[];
   liveCount: number;
@@ -27,7 +27,7 @@ export type CrabSummary = {
 };
 
 /** Reads every box once. The result depends on the day, but not on the time of day. */
-export function summarizeCrabs(state: FarmState, today: string): CrabSummary {
+export function summarizeCrabs(state: FarmState, today: string): FarmCrabSummary {
   const dayStartMs = getDayStartMs(today, state.farm.timezone);
   const rowsById = new Map<string, RowSummary>(
     state.rows.map((row) => [row.id, { row, liveCount: 0, fedCount: 0, issueCount: 0 }]),

@@ -2,6 +2,7 @@ import type { TimelineEntry, TimelineEntryType } from '@/types/api';
 import type { QueueItem } from '@/types/queue';
 
 import { listCrabLineage } from './crabLineage';
+import { compareNewestFirst } from './farmTime';
 import { isPending } from './queueItems';
 import { toTimelineEntries } from './toTimelineEntries';
 
@@ -50,7 +51,5 @@ export function mergeTimeline(
   if (queuedEntries.length === 0) return storedEntries;
 
   // The sort is stable, so on equal times the later save comes first.
-  return [...queuedEntries.reverse(), ...storedEntries].sort(
-    (left, right) => Date.parse(right.at) - Date.parse(left.at),
-  );
+  return [...queuedEntries.reverse(), ...storedEntries].sort(compareNewestFirst);
 }

@@ -3,7 +3,7 @@ import type { FarmDetails } from '@/types/farm';
 
 import { BAND_SEVERITY, classifyReading, isOutsideTarget, type Band } from './classifyReading';
 import { listActive } from './farmState';
-import { DAY_MS } from './farmTime';
+import { compareNewestFirst, DAY_MS } from './farmTime';
 
 export type WaterDetails = Pick<FarmDetails, 'parameters' | 'systems' | 'latestReadings'>;
 
@@ -73,13 +73,13 @@ function buildSystemState(details: WaterDetails, system: WaterSystem, now: Date)
     return [{ parameter, system, reading, band: classifyReading(reading.value, parameter), isOld }];
   });
 
-  const worstFirst = sortWorstFirst(readings);
+  const readingsBySeverity = sortWorstFirst(readings);
   const [newest] = sortNewestFirst(readings);
   return {
     system,
     readings,
-    readingsOutsideTarget: worstFirst.filter(({ band }) => isOutsideTarget(band)),
-    worstBand: worstFirst[0]?.band,
+    readingsOutsideTarget: readingsBySeverity.filter(({ band }) => isOutsideTarget(band)),
+    worstBand: readingsBySeverity[0]?.band,
     lastTestedAt: newest?.reading.at,
     freshness: getFreshness(newest),
   };
@@ -95,7 +95,5 @@ function sortWorstFirst(readings: ReadingState[]): ReadingState[] {
 }
 
 export function sortNewestFirst(readings: ReadingState[]): ReadingState[] {
-  return [...readings].sort(
-    (left, right) => Date.parse(right.reading.at) - Date.parse(left.reading.at),
-  );
+  return [...readings].sort((left, right) => compareNewestFirst(left.reading, right.reading));
 }

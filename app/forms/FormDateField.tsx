@@ -4,7 +4,7 @@ import { useField } from 'formik';
 import { DateTimeField } from '@/components/DateTimeField';
 import { useFarm } from '@/context/FarmProvider';
 import { useFormatter } from '@/context/useFormatter';
-import { toFarmDate } from '@/domain/farmTime';
+import { getNoon, toFarmDate } from '@/domain/farmTime';
 
 type Props = { name: string; label: string };
 
@@ -28,7 +28,7 @@ export function FormDateField({ name, label }: Props) {
       label={label}
       mode="date"
       timeZone={timezone}
-      value={fromZonedTime(`${date}T12:00`, timezone)}
+      value={getNoon(date, timezone)}
       maximumDate={fromZonedTime(`${getToday()}T23:59`, timezone)}
       text={formatRelativeDate(date)}
       error={meta.touched ? meta.error : undefined}

@@ -13,9 +13,9 @@ type Props = {
 
 /** A labelled SegmentedControl bound to the field `name` of the enclosing Formik form. */
 export function FormSegmentField({ name, label, isLabelHidden, options }: Props) {
-  const [field, , helpers] = useField<string>(name);
+  const [field, { error }, helpers] = useField<string>(name);
   return (
-    <FieldFrame label={label} isLabelHidden={isLabelHidden}>
+    <FieldFrame label={label} isLabelHidden={isLabelHidden} error={error}>
       <SegmentedControl
         label={label}
         options={options}

@@ -6,7 +6,10 @@ import { ActionButton } from '@/components/ActionButton';
 import { InlineNotice } from '@/components/InlineNotice';
 import { spacing } from '@/components/theme';
 
-type Props = Pick<ComponentProps<typeof ActionButton>, 'label' | 'variant' | 'disabled'> & {
+type Props = Pick<
+  ComponentProps<typeof ActionButton>,
+  'label' | 'icon' | 'variant' | 'disabled'
+> & {
   /** The result of `useForm`. */
   form: { formik: { isSubmitting: boolean }; formError?: string; submit(): void };
 };

@@ -4,6 +4,7 @@ import { GRAM_DECIMAL_COUNT, LIMITS, MIN_WEIGHT_G } from '@/domain/limits';
 import { parseDecimal } from '@/domain/parseDecimal';
 import { formatNumber } from '@/locales/formatNumber';
 import { i18n } from '@/locales/i18n';
+import type { WaterParameter } from '@/types/api';
 
 // Messages are functions, so that a schema built at import time follows a change of language.
 
@@ -33,6 +34,11 @@ export const WEIGHT_RULES: NumberRules = {
 };
 
 export const FEED_RULES: NumberRules = { ...WEIGHT_RULES, min: 0 };
+
+export function getReadingRules(parameter: WaterParameter): NumberRules {
+  const { validMin, validMax, decimals, unit } = parameter;
+  return { min: validMin, max: validMax, decimalCount: decimals, unit };
+}
 
 /** Returns the error message for a typed number, or undefined when it is acceptable. */
 export function validateNumber(text: string, rules: NumberRules): string | undefined {

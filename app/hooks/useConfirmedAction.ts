@@ -4,9 +4,9 @@ import { useConfirm } from '@/components/ConfirmProvider';
 import { useAction } from './useAction';
 import { useFeedback } from './useFeedback';
 
-type ConfirmedAction = ConfirmOptions & { action(): Promise<unknown>; successMessage: string };
+type ConfirmedAction = ConfirmOptions & { action(): Promise<unknown>; successMessage?: string };
 
-/** Runs a final action after a confirmation, and reports its result with a toast. */
+/** Runs an action after a confirmation, destructive by default, and reports its result in a toast. */
 export function useConfirmedAction() {
   const confirm = useConfirm();
   const { runAction, isRunning } = useAction();
@@ -16,7 +16,7 @@ export function useConfirmedAction() {
     runAction(async () => {
       if (!(await confirm({ isDestructive: true, ...dialog }))) return;
       await action();
-      showSuccess(successMessage);
+      if (successMessage) showSuccess(successMessage);
     });
   }
 

@@ -7,6 +7,7 @@ import { useServices } from '@/context/ServicesProvider';
 import { useIsOffline, useQueueItems } from '@/context/SessionProvider';
 import { useNow } from '@/context/useNow';
 import { getSendDelayMs, isPending, isRejected } from '@/domain/queueItems';
+import { joinParts } from '@/locales/joinParts';
 import type { QueueItem } from '@/types/queue';
 
 /** An item that is sent within this time is not worth moving the screen under a thumb. */
@@ -34,7 +35,7 @@ export function SyncBanner() {
     <>
       {parts.length > 0 && (
         <NoticeBanner
-          message={parts.join(' · ')}
+          message={joinParts(parts)}
           tone={rejectedCount > 0 ? 'danger' : 'warning'}
           icon={rejectedCount > 0 ? 'alert-circle-outline' : syncIcon}
           action={{ label: t('sync.view'), onPress: () => navigation.navigate('SyncQueue') }}

@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
 
 import { App } from '@/app/App';
 import { navigationRef } from '@/app/navigation/navigationRef';
@@ -12,6 +13,9 @@ import {
   stopServices,
   type PhoneOptions,
 } from './startPhone';
+
+// The default, a timer, would deliver a query's result after the `act` that started it has ended.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Renders the whole app on a phone that has signed in and synced its farm before. */
 export async function renderApp({

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAction } from '@/app/hooks/useAction';
-import { useConfirm } from '@/components/ConfirmProvider';
+import { useConfirmedAction } from '@/app/hooks/useConfirmedAction';
 import { useServices } from '@/context/ServicesProvider';
 import { useSession } from '@/context/SessionProvider';
 import { isPending } from '@/domain/queueItems';
@@ -11,19 +10,16 @@ export function useSignOut() {
   const { t } = useTranslation();
   const { authentication } = useServices();
   const { queueStore } = useSession();
-  const confirm = useConfirm();
-  const { runAction } = useAction();
+  const { runConfirmedAction } = useConfirmedAction();
 
-  async function confirmAndSignOut() {
+  return function confirmSignOut() {
     const count = queueStore.getState().items.filter(isPending).length;
-    const isConfirmed = await confirm({
+    runConfirmedAction({
       title: t('account.signOutTitle'),
       message: count > 0 ? t('account.signOutPending', { count }) : t('account.signOutMessage'),
       confirmLabel: t('account.signOut'),
       isDestructive: count > 0,
+      action: () => authentication.signOut(),
     });
-    if (isConfirmed) await authentication.signOut();
-  }
-
-  return () => runAction(confirmAndSignOut);
+  };
 }

@@ -13,6 +13,7 @@ import { useColors } from '@/components/theme';
 import { useFarm } from '@/context/FarmProvider';
 import { useSession } from '@/context/SessionProvider';
 import type { BatchTarget } from '@/domain/batchEntry';
+import { getRowSection } from '@/domain/boxSections';
 
 import { BatchHeader } from './BatchHeader';
 import type { BatchOutcome } from './BatchResult';
@@ -37,10 +38,7 @@ export function BatchEditor({ title, target, onSaved }: Props) {
   const [isConfirmingDeaths, setIsConfirmingDeaths] = useState(false);
 
   const { rowId, activityType } = target;
-  const sections = useMemo(
-    () => [{ id: rowId, boxIds: layout.boxIdsByRowId.get(rowId) ?? [] }],
-    [layout, rowId],
-  );
+  const sections = useMemo(() => [getRowSection(layout, rowId)], [layout, rowId]);
   const openBox = useCallback(
     (boxId: string) => setOpenCrabId(farmStore.getState().state?.boxesById.get(boxId)?.crab?.id),
     [farmStore],

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatStatusName } from '@/app/screens/box/formatStatusName';
-import { StatusChoice } from '@/app/screens/box/StatusSheet';
+import { StatusChoice } from '@/app/screens/box/StatusChoice';
 import { ActionButton } from '@/components/ActionButton';
 import { ActionSheet } from '@/components/ActionSheet';
 import { CheckMark } from '@/components/CheckMark';

@@ -5,7 +5,7 @@ import { object } from 'yup';
 import { buildNumberSchema, FEED_RULES } from '@/app/forms/fieldSchemas';
 import { SubmitButton } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
-import { ACTIVITY_ICONS } from '@/app/screens/box/describeEntry';
+import { ACTIVITY_ICONS } from '@/app/screens/box/activityIcons';
 import { GramsField } from '@/app/screens/box/GramsField';
 import { ActionSheet } from '@/components/ActionSheet';
 import { useFormatter } from '@/context/useFormatter';

@@ -3,15 +3,15 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { DAY_MS } from '@/domain/farmTime';
 import { buildBox, buildCrab, buildRowBoxes, buildSnapshot } from '@/test/helpers/builders';
+import { pressButton } from '@/test/helpers/controls';
 import { navigateTo, renderApp } from '@/test/helpers/renderApp';
 import { stopServices } from '@/test/helpers/startPhone';
 
 const boxes = [...buildRowBoxes('A', 3, () => buildCrab()), buildBox('B-001', buildCrab())];
 const snapshot = buildSnapshot({ boxes });
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const findButton = (name) => screen.findByRole('button', { name });
-const listQueued = (session) =>
+const listQueuedItems = (session) =>
   session.queueStore.getState().items.map(({ kind, boxId }) => `${kind} ${boxId}`);
 
 async function openFeeding(options = {}) {
@@ -22,8 +22,8 @@ async function openFeeding(options = {}) {
 }
 
 async function markException(code, name) {
-  await press(`${code}, Healthy`);
-  await press(name);
+  await pressButton(`${code}, Healthy`);
+  await pressButton(name);
   await screen.findByText(/^1 (skipped|dead)$/);
 }
 
@@ -37,27 +37,31 @@ describe('a row batch', () => {
     for (let count = 0; count < 3; count += 1) fireEvent.press(button);
 
     await screen.findByText('3 crabs fed');
-    expect(listQueued(session)).toEqual(['activity A-001', 'activity A-002', 'activity A-003']);
+    expect(listQueuedItems(session)).toEqual([
+      'activity A-001',
+      'activity A-002',
+      'activity A-003',
+    ]);
   });
 
   it('offers the next row', async () => {
     await openFeeding();
-    await press('Feed 3 crabs');
+    await pressButton('Feed 3 crabs');
 
-    await press('Next: Row B');
+    await pressButton('Next: Row B');
 
     expect(await findButton('Feed 1 crab')).toBeOnTheScreen();
   });
 
   it('does not feed a row twice unless asked to', async () => {
     await openFeeding();
-    await press('Feed 3 crabs');
-    await press('Done');
+    await pressButton('Feed 3 crabs');
+    await pressButton('Done');
 
     await navigateTo('BatchEntry', { rowId: 'A', activityType: 'feeding' });
 
     expect(await findButton('Nothing to save')).toBeDisabled();
-    await press('Feed them again');
+    await pressButton('Feed them again');
     expect(await findButton('Feed 3 crabs')).toBeEnabled();
   });
 
@@ -65,10 +69,10 @@ describe('a row batch', () => {
     const { session } = await openFeeding();
     await markException('A-002', 'Dead');
 
-    await press('Feed 2 crabs');
+    await pressButton('Feed 2 crabs');
 
     await screen.findByText('Record 1 crab as dead?');
-    expect(listQueued(session)).toEqual([]);
+    expect(listQueuedItems(session)).toEqual([]);
   });
 
   it('resumes after a restart', async () => {
@@ -92,7 +96,7 @@ describe('a row batch', () => {
     await navigateTo('BatchEntry', { rowId: 'A', activityType: 'feeding' });
 
     expect(await findButton('Feed 3 crabs')).toBeOnTheScreen();
-    await press('Restore');
+    await pressButton('Restore');
     expect(await findButton('Feed 2 crabs')).toBeOnTheScreen();
   });
 });
@@ -109,7 +113,7 @@ describe('bulk stocking', () => {
     await openStocking();
     fireEvent.changeText(screen.getByLabelText('Number of crabs'), '4');
 
-    await press('Stock crabs');
+    await pressButton('Stock crabs');
 
     expect(await screen.findByText(/from 1 to 3/)).toBeOnTheScreen();
   });
@@ -118,13 +122,13 @@ describe('bulk stocking', () => {
     const { session, services } = await openStocking();
     jest.spyOn(services.clock, 'getNow').mockReturnValue(new Date());
     fireEvent.press(screen.getByRole('radio', { name: 'Crab by crab' }));
-    await press('Stock A-002');
+    await pressButton('Stock A-002');
     await screen.findByText(/^1 crab stocked/);
 
-    await press('Stock A-003');
+    await pressButton('Stock A-003');
 
     await waitFor(() => expect(screen.getByRole('button', { name: 'Stock A-003' })).not.toBeBusy());
-    expect(listQueued(session)).toEqual(['stocking A-002']);
+    expect(listQueuedItems(session)).toEqual(['stocking A-002']);
   });
 
   it("saves each crab's own weight in the next empty box", async () => {
@@ -133,7 +137,7 @@ describe('bulk stocking', () => {
 
     for (const [code, weight] of Object.entries({ 'A-002': '180', 'A-003': '95,5' })) {
       fireEvent.changeText(screen.getByLabelText('Weight'), weight);
-      await press(`Stock ${code}`);
+      await pressButton(`Stock ${code}`);
       await waitFor(() => expect(screen.getByLabelText('Weight')).toHaveDisplayValue(''));
     }
 

@@ -11,9 +11,9 @@ import {
   toOptionalText,
   WEIGHT_RULES,
 } from '@/app/forms/fieldSchemas';
+import { SubmitButton } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useSaveItems } from '@/app/hooks/useSaveItems';
-import { ActionButton } from '@/components/ActionButton';
 import { ActionSheet } from '@/components/ActionSheet';
 import { InlineNotice } from '@/components/InlineNotice';
 import { useFarm } from '@/context/FarmProvider';
@@ -70,7 +70,7 @@ function ActivityForm({ boxes, type, isOpen, onClose, onSaved }: FormProps) {
   const skippedCount = boxes.length - entryCount;
   const subject = formatBoxSubject(boxes, entryCount);
 
-  const { formik, formError, submit } = useForm({
+  const form = useForm({
     initialValues: { grams: '', note: '' },
     schema: SCHEMAS[type],
     async onSubmit({ grams, note }, helpers) {
@@ -85,7 +85,7 @@ function ActivityForm({ boxes, type, isOpen, onClose, onSaved }: FormProps) {
     },
   });
 
-  const { resetForm } = formik;
+  const { resetForm } = form.formik;
   useEffect(
     () => resetForm({ values: { grams: defaultGrams, note: '' } }),
     [resetForm, defaultGrams],
@@ -104,13 +104,12 @@ function ActivityForm({ boxes, type, isOpen, onClose, onSaved }: FormProps) {
           )}
         />
       ) : (
-        <FormikProvider value={formik}>
-          <ActivityFields type={type} boxes={boxes} onSubmit={submit} />
+        <FormikProvider value={form.formik}>
+          <ActivityFields type={type} boxes={boxes} onSubmit={form.submit} />
           {skippedCount > 0 && (
             <InlineNotice message={t('box.activity.skippedCount', { count: skippedCount })} />
           )}
-          {!!formError && <InlineNotice tone="danger" message={formError} />}
-          <ActionButton label={t('common.save')} onPress={submit} />
+          <SubmitButton form={form} label={t('common.save')} />
         </FormikProvider>
       )}
     </ActionSheet>

@@ -8,6 +8,7 @@ import { StatGrid, type Stat } from '@/components/StatGrid';
 import { spacing } from '@/components/theme';
 import { useFormatter } from '@/context/useFormatter';
 import { countDaysBetween } from '@/domain/farmTime';
+import { joinParts } from '@/locales/joinParts';
 import type { CrabSummary } from '@/types/api';
 
 /** The window width, at the default text size, at which the four figures fit on one line. */
@@ -72,7 +73,7 @@ export function CrabCard({ crab, title, caption, color, onPress }: Props) {
         {!!caption && <AppText variant="caption">{caption}</AppText>}
       </View>
       <StatGrid variant="plain" stats={stats} columnCount={fitsOneLine ? undefined : 2} />
-      {details.length > 0 && <AppText variant="caption">{details.join(' · ')}</AppText>}
+      {details.length > 0 && <AppText variant="caption">{joinParts(details)}</AppText>}
     </OutlinedCard>
   );
 }

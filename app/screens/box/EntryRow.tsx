@@ -10,6 +10,7 @@ import { spacing } from '@/components/theme';
 import { ToneBadge } from '@/components/ToneBadge';
 import { useFormatter } from '@/context/useFormatter';
 import type { MergedEntry } from '@/domain/timeline';
+import { joinParts } from '@/locales/joinParts';
 
 import type { EntryDescription } from './describeEntry';
 
@@ -37,9 +38,7 @@ export function EntryRow({ description, entry, iconColor, isIndented, onPress }:
         <AppText weight="semibold">{title}</AppText>
         {!!detail && <AppText>{detail}</AppText>}
         {!!note && <AppText>{note}</AppText>}
-        <AppText variant="caption">
-          {[formatDateTime(entry.at), author].filter(Boolean).join(' · ')}
-        </AppText>
+        <AppText variant="caption">{joinParts([formatDateTime(entry.at), author])}</AppText>
       </View>
       {entry.isPending && (
         <ToneBadge label={t('timeline.pending')} tone="primary" icon="cloud-upload-outline" />

@@ -8,8 +8,8 @@ import { PressTarget } from '@/components/PressTarget';
 import { radius, spacing } from '@/components/theme';
 import type { ActivityType } from '@/types/api';
 
+import { ACTIVITY_ICONS } from './activityIcons';
 import { ACTIVITY_TYPES } from './ActivitySheet';
-import { ACTIVITY_ICONS } from './describeEntry';
 
 type Props = { onLogActivity(type: ActivityType): void; onAddIssue(): void };
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormDateField } from '@/app/forms/FormDateField';
 import { FormSegmentField } from '@/app/forms/FormSegmentField';
+import { SubmitButton } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useSaveItems } from '@/app/hooks/useSaveItems';
 import { ActionButton } from '@/components/ActionButton';
@@ -31,7 +32,7 @@ export function RemovalSheet({ box, crab, isOpen, onTransfer, onClose }: Props) 
   const isCrabInBox = useFarm().boxesById.get(box.id)?.crab?.id === crab.id;
   const { code } = box;
 
-  const { formik, formError, submit } = useForm({
+  const form = useForm({
     initialValues: INITIAL_REMOVAL_VALUES,
     schema: buildRemovalSchema(crab.stockedAt, formatter),
     async onSubmit(values) {
@@ -47,16 +48,15 @@ export function RemovalSheet({ box, crab, isOpen, onTransfer, onClose }: Props) 
     },
   });
 
-  const { state } = formik.values;
+  const { state } = form.formik.values;
   // The form's own save empties the box just before the sheet closes.
-  const hasCrabLeft = !isCrabInBox && !formik.isSubmitting;
-  const error = hasCrabLeft ? t('box.crabLeft', { code }) : formError;
+  const hasCrabLeft = !isCrabInBox && !form.formik.isSubmitting;
   const optional = t('common.optional');
   const lastWeight = crab.weightG ? formatter.formatGrams(crab.weightG) : undefined;
 
   return (
     <ActionSheet isOpen={isOpen} onClose={onClose} title={t('box.removal.title', { code })}>
-      <FormikProvider value={formik}>
+      <FormikProvider value={form.formik}>
         <FormSegmentField
           name="state"
           label={t('box.removal.reason')}
@@ -84,12 +84,12 @@ export function RemovalSheet({ box, crab, isOpen, onTransfer, onClose }: Props) 
         )}
         <FormDateField name="endedAt" label={t('box.removal.date')} />
         <NoteField />
-        {!!error && <InlineNotice tone="danger" message={error} />}
-        <ActionButton
+        {hasCrabLeft && <InlineNotice tone="danger" message={t('box.crabLeft', { code })} />}
+        <SubmitButton
+          form={form}
           variant={state === 'dead' ? 'danger' : 'primary'}
           label={t(`box.removal.${state}.submit`)}
           disabled={hasCrabLeft}
-          onPress={submit}
         />
         <ActionButton
           variant="link"

@@ -1,18 +1,13 @@
 import { FormikProvider } from 'formik';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { object } from 'yup';
 
 import { buildOptionalTextSchema, toOptionalText } from '@/app/forms/fieldSchemas';
 import { useForm } from '@/app/forms/useForm';
 import { useSaveItems } from '@/app/hooks/useSaveItems';
 import { ActionSheet } from '@/components/ActionSheet';
-import { AppText } from '@/components/AppText';
-import { ColorDot } from '@/components/ColorDot';
 import { InlineNotice } from '@/components/InlineNotice';
-import { OutlinedCard } from '@/components/OutlinedCard';
-import { spacing } from '@/components/theme';
 import { useFarm } from '@/context/FarmProvider';
 import { listActive } from '@/domain/farmState';
 import { LIMITS } from '@/domain/limits';
@@ -21,6 +16,7 @@ import type { ItemDraft } from '@/types/queue';
 
 import { formatBoxSubject } from './formatBoxSubject';
 import { NoteField } from './NoteField';
+import { StatusChoice } from './StatusChoice';
 
 const schema = object({ note: buildOptionalTextSchema(LIMITS.noteLength) });
 
@@ -88,33 +84,3 @@ export function StatusSheet({ boxes, isOpen, onClose, onSaved }: Props) {
     </ActionSheet>
   );
 }
-
-type StatusChoiceProps = { status: CrabStatus; isCurrent: boolean; onPress(): void };
-
-export function StatusChoice({ status, isCurrent, onPress }: StatusChoiceProps) {
-  const { t } = useTranslation();
-  return (
-    <OutlinedCard
-      borderColor={status.colour}
-      isTinted
-      aria-label={isCurrent ? t('box.status.currentLabel', { status: status.name }) : status.name}
-      onPress={onPress}
-      style={styles.choice}
-    >
-      <ColorDot color={status.colour} />
-      <AppText variant="heading" color="text" style={styles.name}>
-        {status.name}
-      </AppText>
-      {isCurrent && (
-        <AppText variant="caption" weight="semibold">
-          {t('box.status.current')}
-        </AppText>
-      )}
-    </OutlinedCard>
-  );
-}
-
-const styles = StyleSheet.create({
-  choice: { minHeight: 58, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  name: { flex: 1 },
-});

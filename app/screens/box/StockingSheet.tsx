@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { buildDateSchema } from '@/app/forms/buildDateSchema';
 import { FormDateField } from '@/app/forms/FormDateField';
+import { SubmitButton } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useSaveItems } from '@/app/hooks/useSaveItems';
-import { ActionButton } from '@/components/ActionButton';
 import { ActionSheet } from '@/components/ActionSheet';
 import { InlineNotice } from '@/components/InlineNotice';
 import { useFormatter } from '@/context/useFormatter';
@@ -22,7 +22,7 @@ export function StockingSheet({ box, isOpen, subtitle, onClose }: Props) {
   const saveItems = useSaveItems();
   const { code } = box;
 
-  const { formik, formError, submit } = useForm({
+  const form = useForm({
     initialValues: { ...INITIAL_STOCKING_VALUES, stockedAt: '' },
     schema: stockingSchema.shape({ stockedAt: buildDateSchema(getToday) }),
     async onSubmit(values, { resetForm }) {
@@ -35,7 +35,7 @@ export function StockingSheet({ box, isOpen, subtitle, onClose }: Props) {
   });
 
   // The form's own save fills the box just before the sheet closes.
-  const isOccupied = box.crab !== null && !formik.isSubmitting;
+  const isOccupied = box.crab !== null && !form.formik.isSubmitting;
 
   return (
     <ActionSheet
@@ -45,12 +45,11 @@ export function StockingSheet({ box, isOpen, subtitle, onClose }: Props) {
       subtitle={isOccupied ? undefined : subtitle}
     >
       {isOccupied && <InlineNotice tone="danger" message={t('box.stocking.occupied', { code })} />}
-      {(!isOccupied || formik.dirty) && (
-        <FormikProvider value={formik}>
+      {(!isOccupied || form.formik.dirty) && (
+        <FormikProvider value={form.formik}>
           <StockingFields />
           <FormDateField name="stockedAt" label={t('box.stocking.date')} />
-          {!!formError && <InlineNotice tone="danger" message={formError} />}
-          <ActionButton label={t('box.stocking.submit')} disabled={isOccupied} onPress={submit} />
+          <SubmitButton form={form} label={t('box.stocking.submit')} disabled={isOccupied} />
         </FormikProvider>
       )}
     </ActionSheet>

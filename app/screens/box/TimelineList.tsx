@@ -6,11 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SCREEN_PADDING, spacing } from '@/components/theme';
+import { ThemedRefreshControl } from '@/components/ThemedRefreshControl';
 import { useBottomInset } from '@/components/useBottomInset';
 import { useTimeline } from '@/context/useCrabHistory';
 import { useFormatter } from '@/context/useFormatter';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
 import { foldTimeline, toEntryLine, type RunLine, type TimelineLine } from '@/domain/foldTimeline';
+import { joinParts } from '@/locales/joinParts';
 
 import { TimelineEntryRow } from './TimelineEntryRow';
 import { TimelineFilterSheet, type TimelineView } from './TimelineFilterSheet';
@@ -67,7 +69,7 @@ export function TimelineList({ crabId, boxId, children }: Props) {
       <SectionHeader
         title={t('timeline.title')}
         action={{
-          label: filterLabel.filter(Boolean).join(' · '),
+          label: joinParts(filterLabel),
           icon: 'chevron-down',
           onPress: () => setIsFilterOpen(true),
         }}
@@ -104,11 +106,7 @@ export function TimelineList({ crabId, boxId, children }: Props) {
         // The default keeps the first visible entry in place, which scrolls the header off screen.
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={query.loadNextPage}
-        refreshing={isRefreshing}
-        onRefresh={() => {
-          onRefresh();
-          query.reload();
-        }}
+        refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
         contentContainerStyle={{ padding: SCREEN_PADDING, paddingBottom }}
       />
       <TimelineFilterSheet

@@ -7,6 +7,7 @@ import { useFarm } from '@/context/FarmProvider';
 import { useFormatter } from '@/context/useFormatter';
 import { toFarmDate } from '@/domain/farmTime';
 import type { RunLine } from '@/domain/foldTimeline';
+import { joinParts } from '@/locales/joinParts';
 
 type Props = { run: RunLine; onToggle(): void };
 
@@ -28,8 +29,8 @@ export function TimelineRunRow({ run, onToggle }: Props) {
 
   return (
     <ListRow
-      title={titleParts.filter(Boolean).join(' · ')}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      title={joinParts(titleParts)}
+      subtitle={joinParts(subtitleParts)}
       leading={<IconCircle icon="repeat" tone="neutral" />}
       trailing={<AppIcon name={run.isExpanded ? 'chevron-up' : 'chevron-down'} />}
       hasChevron={false}

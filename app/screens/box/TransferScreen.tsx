@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { buildOptionalTextSchema, toOptionalText } from '@/app/forms/fieldSchemas';
+import { SubmitButton } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useSaveItems } from '@/app/hooks/useSaveItems';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
-import { ActionButton } from '@/components/ActionButton';
 import { ActionSheet } from '@/components/ActionSheet';
 import { InlineNotice } from '@/components/InlineNotice';
 import { useFarm } from '@/context/FarmProvider';
@@ -47,7 +47,7 @@ function TransferForm({ source, crabId }: TransferFormProps) {
   const saveItems = useSaveItems();
   const [target, setTarget] = useState<Box>();
 
-  const { formik, formError, submit } = useForm({
+  const form = useForm({
     initialValues: { note: '' },
     schema,
     async onSubmit({ note }) {
@@ -68,8 +68,7 @@ function TransferForm({ source, crabId }: TransferFormProps) {
     return boxesById.get(id)?.crab ? t('box.transfer.occupied', { code }) : undefined;
   }
 
-  const conflict = target && !formik.isSubmitting ? describeConflict(target) : undefined;
-  const error = conflict ?? formError;
+  const conflict = target && !form.formik.isSubmitting ? describeConflict(target) : undefined;
 
   return (
     <StackScreenFrame
@@ -84,10 +83,10 @@ function TransferForm({ source, crabId }: TransferFormProps) {
         title={t('box.transfer.confirmTitle', { fromCode: source.code, toCode: target?.code })}
         subtitle={t('box.transfer.confirmHint')}
       >
-        <FormikProvider value={formik}>
+        <FormikProvider value={form.formik}>
           <NoteField />
-          {!!error && <InlineNotice tone="danger" message={error} />}
-          <ActionButton label={t('box.transfer.submit')} disabled={!!conflict} onPress={submit} />
+          {!!conflict && <InlineNotice tone="danger" message={conflict} />}
+          <SubmitButton form={form} label={t('box.transfer.submit')} disabled={!!conflict} />
         </FormikProvider>
       </ActionSheet>
     </StackScreenFrame>

@@ -5,9 +5,9 @@ import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { EmptyState } from '@/components/EmptyState';
 import { ScrollBody } from '@/components/ScrollBody';
 
-type Props = { screenTitle: string; title: string; text: string };
+type Props = { screenTitle: string; title: string; text?: string };
 
-/** Replaces a screen whose box or crab is gone. */
+/** Replaces a screen whose row, box, crab or parameter no longer exists. */
 export function UnavailableScreen({ screenTitle, title, text }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -6,6 +6,8 @@ import { i18n } from '@/locales/i18n';
 import type { ActivityType } from '@/types/api';
 import type { QueueItem } from '@/types/queue';
 
+import { ACTIVITY_ICONS } from './activityIcons';
+
 export type EntryDescription = {
   title: string;
   icon: IconName;
@@ -16,13 +18,6 @@ export type EntryDescription = {
 };
 
 type GetStatusName = (statusId: string) => string;
-
-export const ACTIVITY_ICONS: Record<ActivityType, IconName> = {
-  feeding: 'fish',
-  moult_check: 'layers-outline',
-  weighing: 'scale',
-  note: 'note-text-outline',
-};
 
 /** Describes a queue item from its own labels, without its farm's snapshot. */
 export function describeItem(item: QueueItem): EntryDescription {

@@ -7,9 +7,9 @@ import { AppText } from '@/components/AppText';
 import { OutlinedCard } from '@/components/OutlinedCard';
 import { ProgressRing } from '@/components/ProgressRing';
 import { spacing } from '@/components/theme';
-import { listUnfedRows, type CrabSummary } from '@/domain/summarizeCrabs';
+import { listUnfedRows, type FarmCrabSummary } from '@/domain/summarizeCrabs';
 
-export function FeedingCard({ crabs: { rows, fedCount, liveCount } }: { crabs: CrabSummary }) {
+export function FeedingCard({ crabs: { rows, fedCount, liveCount } }: { crabs: FarmCrabSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const unfedRows = listUnfedRows(rows).map(({ row }) => row);

@@ -1,4 +1,4 @@
-import { ACTIVITY_ICONS } from '@/app/screens/box/describeEntry';
+import { ACTIVITY_ICONS } from '@/app/screens/box/activityIcons';
 import type { IconName } from '@/components/AppIcon';
 import type { Tone } from '@/components/theme';
 import { findTargetDeviation } from '@/domain/classifyReading';
@@ -6,6 +6,7 @@ import type { Alert, BoxAlert } from '@/domain/listAlerts';
 import type { Formatter } from '@/locales/createFormatter';
 import { formatReading } from '@/locales/formatReading';
 import { i18n } from '@/locales/i18n';
+import { joinParts } from '@/locales/joinParts';
 
 type AlertDescription = { title: string; subtitle: string; icon: IconName; tone: Tone };
 
@@ -21,7 +22,7 @@ export function describeAlert(alert: Alert, now: Date, formatter: Formatter): Al
       const parts = [formatReading(reading.value, parameter), system.name];
       if (alert.isOld) parts.push(formatter.formatDateTime(reading.at));
       const title = i18n.t(`today.reading.${state ?? 'outOfRange'}`, { name: parameter.name });
-      return { title, subtitle: parts.join(' · '), icon: 'waves', tone };
+      return { title, subtitle: joinParts(parts), icon: 'waves', tone };
     }
     case 'issues': {
       const { row, issueCount } = alert.worstRow;

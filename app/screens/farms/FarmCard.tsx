@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { IconCircle } from '@/components/IconCircle';
 import { ListRow } from '@/components/ListRow';
 import { useColors } from '@/components/theme';
+import { joinParts } from '@/locales/joinParts';
 import type { Farm } from '@/types/api';
 
 type Props = { farm: Farm; isCurrent: boolean; isOpening: boolean; onPress(): void };
@@ -17,7 +18,7 @@ export function FarmCard({ farm, isCurrent, isOpening, onPress }: Props) {
     <ListRow
       variant="card"
       title={farm.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinParts(details)}
       leading={
         <IconCircle
           icon={isCurrent ? 'check' : 'warehouse'}

@@ -13,6 +13,7 @@ import {
   listSuggestedTimeZones,
   searchTimeZones,
 } from '@/domain/timeZones';
+import { joinParts } from '@/locales/joinParts';
 
 /** A sheet's list is not virtualised. No country has more zones than this. */
 const MAX_RESULT_COUNT = 30;
@@ -34,7 +35,7 @@ export function TimeZoneSheet({ value, onChoose, onClose }: Props) {
             key={zone.name}
             role="radio"
             title={describeTimeZone(zone.name)}
-            subtitle={[formatUtcOffset(zone), ...zone.mainCities.slice(1, 3)].join(' · ')}
+            subtitle={joinParts([formatUtcOffset(zone), ...zone.mainCities.slice(1, 3)])}
             isSelected={zone === selectedZone}
             onPress={() => onChoose(zone === selectedZone ? value : zone.name)}
           />

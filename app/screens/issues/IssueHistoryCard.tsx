@@ -8,7 +8,9 @@ import { OutlinedCard } from '@/components/OutlinedCard';
 import { spacing } from '@/components/theme';
 import { useFormatter } from '@/context/useFormatter';
 import type { MergedIssue } from '@/domain/issues';
+import { joinParts } from '@/locales/joinParts';
 
+import { formatTreatmentCount } from './formatTreatmentCount';
 import { IssueStateBadge } from './IssueStateBadge';
 
 /** An issue of a crab's record, with the remedies that were tried. */
@@ -22,9 +24,7 @@ export function IssueHistoryCard({ issue }: { issue: MergedIssue }) {
     issue.resolvedAt
       ? t('timeline.period', { startDate, endDate: formatDate(issue.resolvedAt) })
       : t('issues.since', { date: startDate }),
-    issue.treatmentCount > 0
-      ? t('issues.treatmentCount', { count: issue.treatmentCount })
-      : t('issues.noTreatment'),
+    formatTreatmentCount(issue.treatmentCount),
   ];
   const remedies = new Set(
     issue.treatments.map(({ action, dose }) => (dose ? `${action} · ${dose}` : action)),
@@ -38,7 +38,7 @@ export function IssueHistoryCard({ issue }: { issue: MergedIssue }) {
         </AppText>
         <IssueStateBadge issue={issue} />
       </View>
-      <AppText variant="caption">{captionParts.join(' · ')}</AppText>
+      <AppText variant="caption">{joinParts(captionParts)}</AppText>
       {[...remedies].map((remedy) => (
         <View key={remedy} style={styles.line}>
           <AppIcon name="medical-bag" size={18} color="warning" />

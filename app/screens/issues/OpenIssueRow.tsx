@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ListRow';
 import { useFormatter } from '@/context/useFormatter';
 import type { OpenIssue } from '@/types/api';
 
+import { formatTreatmentCount } from './formatTreatmentCount';
 import { SeverityBadge } from './SeverityBadge';
 
 type Props = { issue: OpenIssue; boxCode?: string };
@@ -15,16 +16,12 @@ export function OpenIssueRow({ issue, boxCode }: Props) {
   const { formatDate } = useFormatter();
   const { title, treatmentCount } = issue;
   const since = t('issues.since', { date: formatDate(issue.startedAt) });
-  const treatments =
-    treatmentCount > 0
-      ? t('issues.treatmentCount', { count: treatmentCount })
-      : t('issues.noTreatment');
 
   return (
     <ListRow
       variant="card"
       title={boxCode ? t('issues.boxAndTitle', { code: boxCode, title }) : title}
-      subtitle={`${since} · ${treatments}`}
+      subtitle={`${since} · ${formatTreatmentCount(treatmentCount)}`}
       trailing={<SeverityBadge severity={issue.severity} />}
       onPress={() => navigation.navigate('IssueDetail', { issueId: issue.id })}
     />

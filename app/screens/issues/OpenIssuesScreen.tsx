@@ -10,6 +10,7 @@ import { FilterChip } from '@/components/FilterChip';
 import { InlineNotice } from '@/components/InlineNotice';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SCREEN_PADDING, spacing } from '@/components/theme';
+import { ThemedRefreshControl } from '@/components/ThemedRefreshControl';
 import { useBottomInset } from '@/components/useBottomInset';
 import { useFarm } from '@/context/FarmProvider';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
@@ -72,8 +73,7 @@ export function OpenIssuesScreen() {
         ListHeaderComponent={filters}
         ListEmptyComponent={<InlineNotice message={t('issues.noneOfSeverity')} />}
         maintainVisibleContentPosition={{ disabled: true }}
-        refreshing={isRefreshing}
-        onRefresh={onRefresh}
+        refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
         contentContainerStyle={{ padding: SCREEN_PADDING, paddingBottom }}
       />
     </StackScreenFrame>

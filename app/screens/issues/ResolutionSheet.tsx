@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { FormDateField } from '@/app/forms/FormDateField';
+import { SubmitButton } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useSaveItems } from '@/app/hooks/useSaveItems';
-import { ActionButton } from '@/components/ActionButton';
 import { ActionSheet } from '@/components/ActionSheet';
-import { InlineNotice } from '@/components/InlineNotice';
 import { useFormatter } from '@/context/useFormatter';
 import { buildIssueReference, type MergedIssue } from '@/domain/issues';
 import type { ItemDraft } from '@/types/queue';
@@ -21,7 +20,7 @@ export function ResolutionSheet({ issue, isOpen, onClose }: Props) {
   const formatter = useFormatter();
   const saveItems = useSaveItems();
 
-  const { formik, formError, submit } = useForm({
+  const form = useForm({
     initialValues: { resolvedAt: '' },
     schema: object({ resolvedAt: buildIssueDateSchema(issue.startedAt, formatter) }),
     async onSubmit(values, { resetForm }) {
@@ -44,10 +43,9 @@ export function ResolutionSheet({ issue, isOpen, onClose }: Props) {
       title={t('issues.detail.resolveTitle')}
       subtitle={issue.title}
     >
-      <FormikProvider value={formik}>
+      <FormikProvider value={form.formik}>
         <FormDateField name="resolvedAt" label={t('issues.detail.resolvedOn')} />
-        {!!formError && <InlineNotice tone="danger" message={formError} />}
-        <ActionButton icon="check" label={t('issues.detail.markResolved')} onPress={submit} />
+        <SubmitButton form={form} icon="check" label={t('issues.detail.markResolved')} />
       </FormikProvider>
     </ActionSheet>
   );

@@ -8,11 +8,10 @@ import {
   toOptionalText,
 } from '@/app/forms/fieldSchemas';
 import { FormDateField } from '@/app/forms/FormDateField';
+import { SubmitButton } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useSaveItems } from '@/app/hooks/useSaveItems';
-import { ActionButton } from '@/components/ActionButton';
 import { ActionSheet } from '@/components/ActionSheet';
-import { InlineNotice } from '@/components/InlineNotice';
 import { useFarm } from '@/context/FarmProvider';
 import { useFormatter } from '@/context/useFormatter';
 import { buildIssueReference, type MergedIssue } from '@/domain/issues';
@@ -30,7 +29,7 @@ export function TreatmentSheet({ issue, isOpen, onClose }: Props) {
   const formatter = useFormatter();
   const saveItems = useSaveItems();
 
-  const { formik, formError, submit } = useForm({
+  const form = useForm({
     initialValues: { action: '', dose: '', date: '' },
     schema: object({
       action: buildRequiredTextSchema(LIMITS.treatmentActionLength),
@@ -57,11 +56,10 @@ export function TreatmentSheet({ issue, isOpen, onClose }: Props) {
       title={t('issues.detail.addTreatment')}
       subtitle={issue.title}
     >
-      <FormikProvider value={formik}>
+      <FormikProvider value={form.formik}>
         <TreatmentFields />
         <FormDateField name="date" label={t('issues.fields.date')} />
-        {!!formError && <InlineNotice tone="danger" message={formError} />}
-        <ActionButton label={t('issues.detail.saveTreatment')} onPress={submit} />
+        <SubmitButton form={form} label={t('issues.detail.saveTreatment')} />
       </FormikProvider>
     </ActionSheet>
   );

@@ -1,8 +1,8 @@
-import { fromZonedTime } from 'date-fns-tz';
 import { object } from 'yup';
 
 import { buildDateSchema } from '@/app/forms/buildDateSchema';
 import { buildOptionalTextSchema, toOptionalText } from '@/app/forms/fieldSchemas';
+import { getNoon } from '@/domain/farmTime';
 import { LIMITS } from '@/domain/limits';
 import type { Formatter } from '@/locales/createFormatter';
 import { i18n } from '@/locales/i18n';
@@ -70,5 +70,5 @@ export function buildIssueDrafts(
 /** A treatment of an earlier day is timed at noon. Undefined stands for the time of the save. */
 export function getTreatmentTime(date: string, today: string, timeZone: string) {
   if (!date || date === today) return undefined;
-  return fromZonedTime(`${date}T12:00`, timeZone).toISOString();
+  return getNoon(date, timeZone).toISOString();
 }

@@ -1,11 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildBox, buildCrab, buildOpenIssue, buildSnapshot } from '@/test/helpers/builders';
-import { pressButton, typeText } from '@/test/helpers/interactions';
+import { chooseOption, fillField, pressButton } from '@/test/helpers/controls';
 import { navigateTo, renderApp } from '@/test/helpers/renderApp';
 
 const issue = buildOpenIssue({ treatmentCount: 2 });
-const snapshot = buildSnapshot({ boxes: [buildBox('A-001', buildCrab({ openIssues: [issue] }))] });
+const crab = buildCrab({ openIssues: [issue] });
+const snapshot = buildSnapshot({ boxes: [buildBox('A-001', crab)] });
 
 describe('issue form', () => {
   it('needs a symptom or a title', async () => {
@@ -20,8 +21,8 @@ describe('issue form', () => {
   it('saves the first treatment under the new issue', async () => {
     const { api, session } = await renderApp({ snapshot });
     await navigateTo('IssueForm', { boxId: 'A-001' });
-    await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Lethargy' })));
-    await typeText('Treatment', 'Freshwater dip');
+    await chooseOption('Lethargy');
+    await fillField('Treatment', 'Freshwater dip');
 
     await pressButton('Save issue');
     await screen.findByText('Issue saved for A-001');
@@ -43,6 +44,27 @@ describe('issue detail', () => {
 
     expect(await screen.findByText(/2 more treatments show/)).toBeOnTheScreen();
     expect(screen.getByText('Shell spots')).toBeOnTheScreen();
+  });
+
+  it('keeps a typed treatment when another phone removes the crab', async () => {
+    const { api, session } = await renderApp({ snapshot });
+    api.handle('get', '/farms/{farmId}/issues/{issueId}', () => ({
+      ...issue,
+      crabId: crab.id,
+      boxId: 'A-001',
+      state: 'open' as const,
+      treatments: [],
+    }));
+    await navigateTo('IssueDetail', { issueId: issue.id });
+    await pressButton('Add treatment');
+    await fillField('Treatment', 'Freshwater dip');
+
+    await act(async () => {
+      api.updateSnapshot({ boxes: [buildBox('A-001')] });
+      await session.syncNow();
+    });
+
+    expect(screen.getByDisplayValue('Freshwater dip')).toBeOnTheScreen();
   });
 
   it('resolves and reopens an issue offline', async () => {

@@ -18,6 +18,7 @@ import { useFarmValue } from '@/context/useFarmValue';
 import { findById } from '@/domain/farmState';
 import { DEFAULT_LABEL_FORMAT, getSheetGeometry, type Label } from '@/domain/labelSheet';
 import { splitIntoChunks } from '@/domain/splitIntoChunks';
+import { joinParts } from '@/locales/joinParts';
 import type { Row } from '@/types/api';
 
 import { LabelOptions } from './LabelOptions';
@@ -99,7 +100,7 @@ export function LabelPreview({ labels, ...scopeProps }: Props) {
   return (
     <StackScreenFrame
       title={t('labels.title')}
-      subtitle={counts.join(' · ')}
+      subtitle={joinParts(counts)}
       background="field"
       actions={
         <SquareButton

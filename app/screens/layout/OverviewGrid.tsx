@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useColors, withAlpha } from '@/components/theme';
 import { useFarm } from '@/context/FarmProvider';
-import { ALL_BOXES, matchesFilter, type BoxFilter } from '@/domain/boxSections';
+import { ALL_BOXES, getRowSection, matchesFilter, type BoxFilter } from '@/domain/boxSections';
 import { findById, findInitialStatus } from '@/domain/farmState';
 import type { Box } from '@/types/api';
 
@@ -27,7 +27,7 @@ export function OverviewGrid({ filter, onPressBox, sections, ...listOptions }: P
   const { boxesById, layout, rows, statuses } = useFarm();
   const initialStatus = findInitialStatus(statuses);
   const wholeRows = useMemo(
-    () => sections.map(({ id }) => ({ id, boxIds: layout.boxIdsByRowId.get(id) ?? [] })),
+    () => sections.map(({ id }) => getRowSection(layout, id)),
     [sections, layout],
   );
   const getColumnCount = useCallback(

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ACTIVITY_ICONS } from '@/app/screens/box/describeEntry';
+import { ACTIVITY_ICONS } from '@/app/screens/box/activityIcons';
 import { ActionSheet } from '@/components/ActionSheet';
 import type { IconName } from '@/components/AppIcon';
 import { IconCircle } from '@/components/IconCircle';

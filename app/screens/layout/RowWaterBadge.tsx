@@ -7,6 +7,7 @@ import { useFarm } from '@/context/FarmProvider';
 import { useNow } from '@/context/useNow';
 import { findSystemState } from '@/domain/waterState';
 import { formatReading } from '@/locales/formatReading';
+import { joinParts } from '@/locales/joinParts';
 
 /** Names the worst reading of a water system. Renders nothing while all are within target. */
 export function RowWaterBadge({ systemId }: { systemId: string }) {
@@ -25,11 +26,7 @@ export function RowWaterBadge({ systemId }: { systemId: string }) {
 
   return (
     <View style={styles.line}>
-      <ToneBadge
-        label={parts.filter(Boolean).join(' · ')}
-        tone={bandTones[band]}
-        icon="water-alert"
-      />
+      <ToneBadge label={joinParts(parts)} tone={bandTones[band]} icon="water-alert" />
     </View>
   );
 }

@@ -4,8 +4,8 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
 
+import { ACTIVITY_ICONS } from '@/app/screens/box/activityIcons';
 import { ActivitySheet } from '@/app/screens/box/ActivitySheet';
-import { ACTIVITY_ICONS } from '@/app/screens/box/describeEntry';
 import { StatusSheet } from '@/app/screens/box/StatusSheet';
 import { ActionButton } from '@/components/ActionButton';
 import { AppIcon, type IconName } from '@/components/AppIcon';

@@ -26,14 +26,9 @@ export function MembersScreen() {
   const query = useMembers();
   const { createInvite } = useMemberWrites();
   const { runAction, isRunning } = useAction();
-  const { isRefreshing, onRefresh } = usePullToRefresh();
+  const refreshProps = usePullToRefresh();
   const [openInvite, setOpenInvite] = useState<Invite>();
   const members = query.data;
-
-  function refreshMembers() {
-    onRefresh();
-    query.reload();
-  }
 
   return (
     <StackScreenFrame
@@ -54,7 +49,7 @@ export function MembersScreen() {
         </ActionBar>
       }
     >
-      <ScrollBody isRefreshing={isRefreshing} onRefresh={refreshMembers}>
+      <ScrollBody {...refreshProps}>
         {!query.error && <OwnerSettingNotice />}
         <QueryState query={query} hasData={members !== undefined} />
         {members && (

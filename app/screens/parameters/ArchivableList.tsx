@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/app/hooks/useAction';
+import { useConfirmedAction } from '@/app/hooks/useConfirmedAction';
 import { useFeedback } from '@/app/hooks/useFeedback';
 import { ActionButton } from '@/components/ActionButton';
-import { useConfirm } from '@/components/ConfirmProvider';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SquareButton } from '@/components/SquareButton';
@@ -29,20 +29,21 @@ export function ArchivableList<Entity extends { id: string; name: string; archiv
 }: Props<Entity>) {
   const { t } = useTranslation();
   const isOwner = useIsOwner();
-  const confirm = useConfirm();
-  const { runAction, isRunning } = useAction();
+  const archiving = useConfirmedAction();
+  const restoring = useAction();
+  const isRunning = archiving.isRunning || restoring.isRunning;
   const { showSuccess } = useFeedback();
   const archivedEntities = entities.filter((entity) => entity.archived);
 
-  async function archiveEntity(entity: Entity) {
-    const isConfirmed = await confirm({
+  function confirmArchiving(entity: Entity) {
+    archiving.runConfirmedAction({
       title: t('parameters.archiveTitle', { name: entity.name }),
       message: t('parameters.archiveMessage'),
       confirmLabel: t('common.archive'),
+      isDestructive: false,
+      action: () => onSave({ ...entity, archived: true }),
+      successMessage: t('parameters.archived', { name: entity.name }),
     });
-    if (!isConfirmed) return;
-    await onSave({ ...entity, archived: true });
-    showSuccess(t('parameters.archived', { name: entity.name }));
   }
 
   async function restoreEntity(entity: Entity) {
@@ -59,7 +60,7 @@ export function ArchivableList<Entity extends { id: string; name: string; archiv
           label={t('common.restore')}
           aria-label={t('parameters.restoreLabel', { name: entity.name })}
           disabled={isRunning}
-          onPress={() => runAction(() => restoreEntity(entity))}
+          onPress={() => restoring.runAction(() => restoreEntity(entity))}
         />
       );
     }
@@ -70,7 +71,7 @@ export function ArchivableList<Entity extends { id: string; name: string; archiv
         icon="archive-arrow-down-outline"
         label={t('parameters.archiveLabel', { name: entity.name })}
         disabled={isRunning}
-        onPress={() => runAction(() => archiveEntity(entity))}
+        onPress={() => confirmArchiving(entity)}
       />
     );
   }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useForm } from '@/app/forms/useForm';
 import { useFeedback } from '@/app/hooks/useFeedback';
-import { SaveBar } from '@/app/screens/water/SaveBar';
+import { LongFormSubmitBar } from '@/app/screens/water/LongFormSubmitBar';
 import { OwnerSettingNotice } from '@/app/shell/OwnerSettingNotice';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ScrollBody } from '@/components/ScrollBody';
@@ -42,7 +42,9 @@ export function ParameterEditor({ parameter, onSaved }: Props) {
       <StackScreenFrame
         title={t(parameter ? 'parameters.edit' : 'parameters.add')}
         subtitle={parameter?.name}
-        footer={<SaveBar label={t('parameters.save')} form={{ formik, formError, submit }} />}
+        footer={
+          <LongFormSubmitBar label={t('parameters.save')} form={{ formik, formError, submit }} />
+        }
       >
         <ScrollBody>
           <OwnerSettingNotice />

@@ -9,6 +9,7 @@ import { useFarm, useIsOwner } from '@/context/FarmProvider';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
 import { useWaterSettings } from '@/context/useWaterSettings';
 import { formatTarget } from '@/locales/formatReading';
+import { joinParts } from '@/locales/joinParts';
 import type { WaterParameter } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -21,7 +22,13 @@ export function ParametersScreen({ navigation }: ScreenProps<'Parameters'>) {
   const { saveParameter } = useWaterSettings();
   const refreshProps = usePullToRefresh();
 
-  function saveListed({ id, warningLow, warningHigh, hasReadings, ...input }: WaterParameter) {
+  function saveListedParameter({
+    id,
+    warningLow,
+    warningHigh,
+    hasReadings,
+    ...input
+  }: WaterParameter) {
     return saveParameter(input, id);
   }
 
@@ -45,11 +52,9 @@ export function ParametersScreen({ navigation }: ScreenProps<'Parameters'>) {
         <OwnerSettingNotice />
         <ArchivableList
           entities={parameters}
-          getSubtitle={(parameter) =>
-            [parameter.unit, formatTarget(parameter)].filter(Boolean).join(' · ')
-          }
+          getSubtitle={(parameter) => joinParts([parameter.unit, formatTarget(parameter)])}
           onPress={({ id }) => navigation.navigate('ParameterForm', { parameterId: id })}
-          onSave={saveListed}
+          onSave={saveListedParameter}
         />
       </ScrollBody>
     </StackScreenFrame>

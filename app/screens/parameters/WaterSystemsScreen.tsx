@@ -36,7 +36,7 @@ export function WaterSystemsScreen() {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [editedId, setEditedId] = useState<string>();
 
-  const { formik, formError, submit } = useForm({
+  const form = useForm({
     initialValues: { name: '' },
     schema,
     async onSubmit({ name }, helpers) {
@@ -50,8 +50,8 @@ export function WaterSystemsScreen() {
 
   function openSheet(system?: WaterSystem) {
     // Reopening the same sheet keeps what was typed into it.
-    if (system?.id !== editedId || !formik.dirty) {
-      formik.resetForm({ values: { name: system?.name ?? '' } });
+    if (system?.id !== editedId || !form.formik.dirty) {
+      form.formik.resetForm({ values: { name: system?.name ?? '' } });
     }
     setEditedId(system?.id);
     setIsSheetOpen(true);
@@ -91,7 +91,7 @@ export function WaterSystemsScreen() {
         />
         {isOwner && <AppText variant="caption">{t('parameters.systems.help')}</AppText>}
       </ScrollBody>
-      <FormikProvider value={formik}>
+      <FormikProvider value={form.formik}>
         <ActionSheet
           isOpen={isSheetOpen}
           onClose={() => setIsSheetOpen(false)}
@@ -101,9 +101,9 @@ export function WaterSystemsScreen() {
             name="name"
             label={t('parameters.systems.name')}
             returnKeyType="done"
-            onSubmitEditing={submit}
+            onSubmitEditing={form.submit}
           />
-          <SubmitButton label={t('common.save')} form={{ formik, formError, submit }} />
+          <SubmitButton label={t('common.save')} form={form} />
         </ActionSheet>
       </FormikProvider>
     </StackScreenFrame>

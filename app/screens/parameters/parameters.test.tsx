@@ -1,15 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeApiError } from '@/test/fakeApi/createFakeTransport';
 import { buildWorkerSnapshot } from '@/test/helpers/builders';
+import { fillField, pressButton } from '@/test/helpers/controls';
 import { navigateTo, renderApp } from '@/test/helpers/renderApp';
 
 const PARAMETER_ROUTE = '/farms/{farmId}/parameters/{parameterId}';
-
-const pressButton = (name: string) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
-const typeValue = (label: string, text: string) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 describe('as the owner', () => {
   async function openPhForm() {
@@ -28,7 +24,7 @@ describe('as the owner', () => {
   ])('refuses %s of %s without a request', async (label, text, expected) => {
     const api = await openPhForm();
 
-    await typeValue(label, text);
+    await fillField(label, text);
     await pressButton('Save parameter');
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
@@ -43,7 +39,7 @@ describe('as the owner', () => {
       ]);
     });
 
-    await typeValue('Name', 'Salinity');
+    await fillField('Name', 'Salinity');
     await pressButton('Save parameter');
 
     expect(await screen.findByText('This name is already in use')).toBeOnTheScreen();

@@ -1,4 +1,3 @@
-import { fromZonedTime } from 'date-fns-tz';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,8 +6,8 @@ import { useDateTimePicker } from '@/components/DateTimePickerProvider';
 import { PeriodPicker } from '@/components/PeriodPicker';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useFarm } from '@/context/FarmProvider';
-import { useNow } from '@/context/useNow';
-import { toFarmDate } from '@/domain/farmTime';
+import { useFarmDay } from '@/context/useFarmDay';
+import { getNoon, toFarmDate } from '@/domain/farmTime';
 import { hasNextPeriod, shiftPeriodDate, type PeriodSelection } from '@/domain/reportPeriod';
 import type { ReportPeriod } from '@/types/api';
 
@@ -27,8 +26,7 @@ export function PeriodControls({ periods, selection, onChange }: Props) {
   const { formatTitle, formatShortTitle } = usePeriodFormatter();
   const { Picker } = useDateTimePicker();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const now = useNow();
-  const today = toFarmDate(now, timezone);
+  const { now, today } = useFarmDay();
   const previousDate = shiftPeriodDate(selection, -1);
   const nextDate = shiftPeriodDate(selection, 1);
 
@@ -60,7 +58,7 @@ export function PeriodControls({ periods, selection, onChange }: Props) {
       {isPickerOpen && (
         <Picker
           mode="date"
-          value={selection.date < today ? fromZonedTime(`${selection.date}T12:00`, timezone) : now}
+          value={selection.date < today ? getNoon(selection.date, timezone) : now}
           timeZone={timezone}
           maximumDate={now}
           onConfirm={(picked) => selectDate(toFarmDate(picked, timezone))}

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,11 +9,10 @@ import { FilterChip } from '@/components/FilterChip';
 import { ScrollBody } from '@/components/ScrollBody';
 import { spacing } from '@/components/theme';
 import { useFarm } from '@/context/FarmProvider';
-import { useNow } from '@/context/useNow';
+import { useFarmDay } from '@/context/useFarmDay';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
 import type { ProductionSelection, WaterSelection } from '@/context/useReports';
 import { listActive } from '@/domain/farmState';
-import { toFarmDate } from '@/domain/farmTime';
 
 import { WaterExportButton } from './WaterExportButton';
 import { WaterFilters } from './WaterFilters';
@@ -24,11 +22,9 @@ const REPORT_KINDS = ['water', 'production'] as const;
 
 export function ReportsScreen() {
   const { t } = useTranslation();
-  const { farm, parameters } = useFarm();
-  const today = toFarmDate(useNow(), farm.timezone);
+  const { parameters } = useFarm();
+  const { today } = useFarmDay();
   const refreshProps = usePullToRefresh();
-  // A mounted report reloads on every change to the farm, so a hidden tab mounts none.
-  const isFocused = useIsFocused();
   const [kind, setKind] = useState<(typeof REPORT_KINDS)[number]>('water');
   // Only the user's choices are stored, so that the default date follows midnight.
   const [choices, setChoices] = useState<Partial<WaterSelection>>({});
@@ -75,13 +71,12 @@ export function ReportsScreen() {
             <ProductionExportButton selection={productionSelection} />
           )}
         </View>
-        {isFocused && kind === 'water' && (
+        {kind === 'water' ? (
           <>
             <WaterFilters selection={waterSelection} onChange={changeSelection} />
             <WaterReportView selection={waterSelection} onOpenPeriod={openPeriod} />
           </>
-        )}
-        {isFocused && kind === 'production' && (
+        ) : (
           <ProductionReportView selection={productionSelection} onChange={changeSelection} />
         )}
       </ScrollBody>

@@ -10,6 +10,7 @@ import { useFarm } from '@/context/FarmProvider';
 import { useReportExports, type WaterSelection } from '@/context/useReports';
 import { findById } from '@/domain/farmState';
 import { getPeriodLabel } from '@/domain/reportPeriod';
+import { joinParts } from '@/locales/joinParts';
 
 import { ExportButton } from './ExportButton';
 import { usePeriodFormatter } from './usePeriodFormatter';
@@ -39,7 +40,7 @@ export function WaterExportButton({ selection }: { selection: WaterSelection }) 
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         title={t('reports.export.button')}
-        subtitle={[names.parameter, names.system, formatTitle(selection)].join(' · ')}
+        subtitle={joinParts([names.parameter, names.system, formatTitle(selection)])}
       >
         <View>
           {choices.map(({ kind, icon, shareFile }) => (

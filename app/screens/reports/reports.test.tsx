@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { navigateTo, renderApp } from '@/test/helpers/renderApp';
 import type { WaterReport } from '@/types/api';
@@ -56,6 +57,26 @@ it('does not reload the report while its tab is hidden', async () => {
   });
 
   expect(api.listRequests('/reports')).toHaveLength(expected);
+});
+
+it('reloads the report when its tab is shown again', async () => {
+  const { api } = await openReports();
+  await navigateTo('Tabs', { screen: 'Water' });
+  api.handle('get', '/reports', () => ({ ...REPORT, summary: { ...FIGURES, readingCount: 41 } }));
+
+  await navigateTo('Tabs', { screen: 'Reports' });
+
+  expect(await screen.findByText('41')).toBeOnTheScreen();
+});
+
+it('reloads the report when it is pulled down', async () => {
+  const { api } = await openReports();
+  api.handle('get', '/reports', () => ({ ...REPORT, summary: { ...FIGURES, readingCount: 41 } }));
+
+  const refreshControl = screen.UNSAFE_getAllByType(RefreshControl).at(-1)!;
+  await act(async () => fireEvent(refreshControl, 'refresh'));
+
+  expect(await screen.findByText('41')).toBeOnTheScreen();
 });
 
 it('requests the day of a tapped line', async () => {

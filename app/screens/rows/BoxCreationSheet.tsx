@@ -2,11 +2,10 @@ import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
+import { SubmitButton } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useFeedback } from '@/app/hooks/useFeedback';
-import { ActionButton } from '@/components/ActionButton';
 import { ActionSheet } from '@/components/ActionSheet';
-import { InlineNotice } from '@/components/InlineNotice';
 import { useRowWrites } from '@/context/useRowWrites';
 import { toOptionalNumber } from '@/domain/parseDecimal';
 import type { Row } from '@/types/api';
@@ -22,7 +21,7 @@ export function BoxCreationSheet({ row, isOpen, onClose }: Props) {
   const { createBoxes } = useRowWrites();
   const { showSuccess } = useFeedback();
 
-  const { formik, formError, submit } = useForm({
+  const form = useForm({
     initialValues: { boxCount: '' },
     schema,
     async onSubmit(values, { resetForm }) {
@@ -40,11 +39,10 @@ export function BoxCreationSheet({ row, isOpen, onClose }: Props) {
       onClose={onClose}
       title={t('rows.boxCreation.title', { name: row.name })}
     >
-      <FormikProvider value={formik}>
-        <BoxCountField rowName={row.name} onSubmitEditing={submit} />
+      <FormikProvider value={form.formik}>
+        <BoxCountField rowName={row.name} onSubmitEditing={form.submit} />
       </FormikProvider>
-      {!!formError && <InlineNotice tone="danger" message={formError} />}
-      <ActionButton label={t('rows.addBoxes')} isLoading={formik.isSubmitting} onPress={submit} />
+      <SubmitButton form={form} label={t('rows.addBoxes')} />
     </ActionSheet>
   );
 }

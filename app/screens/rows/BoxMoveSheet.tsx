@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
 import { describeFieldError } from '@/app/forms/describeError';
+import { SubmitButton } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useFeedback } from '@/app/hooks/useFeedback';
-import { ActionButton } from '@/components/ActionButton';
 import { ActionSheet } from '@/components/ActionSheet';
-import { InlineNotice } from '@/components/InlineNotice';
 import { SelectField } from '@/components/SelectField';
 import { useFarm } from '@/context/FarmProvider';
 import { useRowWrites } from '@/context/useRowWrites';
@@ -26,7 +25,7 @@ export function BoxMoveSheet({ boxIds, onClose, onMoved }: Props) {
   const { showSuccess } = useFeedback();
   const count = boxIds.length;
 
-  const { formik, formError, submit } = useForm({
+  const form = useForm({
     initialValues: { rowId: '' },
     schema,
     async onSubmit({ rowId }) {
@@ -48,16 +47,11 @@ export function BoxMoveSheet({ boxIds, onClose, onMoved }: Props) {
         {...rowOptions}
         label={t('rows.boxMove.target')}
         placeholder={t('rows.boxMove.targetPlaceholder')}
-        value={formik.values.rowId}
-        error={formik.errors.rowId}
-        onChange={(rowId) => void formik.setFieldValue('rowId', rowId)}
+        value={form.formik.values.rowId}
+        error={form.formik.errors.rowId}
+        onChange={(rowId) => void form.formik.setFieldValue('rowId', rowId)}
       />
-      {!!formError && <InlineNotice tone="danger" message={formError} />}
-      <ActionButton
-        label={t('rows.boxMove.submit')}
-        isLoading={formik.isSubmitting}
-        onPress={submit}
-      />
+      <SubmitButton form={form} label={t('rows.boxMove.submit')} />
     </ActionSheet>
   );
 }

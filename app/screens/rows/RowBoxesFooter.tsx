@@ -3,11 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeFieldError } from '@/app/forms/describeError';
-import { useAction } from '@/app/hooks/useAction';
-import { useFeedback } from '@/app/hooks/useFeedback';
+import { useConfirmedAction } from '@/app/hooks/useConfirmedAction';
 import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';
-import { useConfirm } from '@/components/ConfirmProvider';
 import { useFarm } from '@/context/FarmProvider';
 import { useRowWrites } from '@/context/useRowWrites';
 import type { Row } from '@/types/api';
@@ -20,26 +18,24 @@ type Props = { row: Row; onRefuse(message: string): void };
 export function RowBoxesFooter({ row, onRefuse }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const hasBoxes = useFarm().layout.boxIdsByRowId.has(row.id);
   const { deleteRow } = useRowWrites();
-  const { showSuccess } = useFeedback();
-  const { runAction, isRunning } = useAction();
+  const { runConfirmedAction, isRunning } = useConfirmedAction();
   const [isAddingBoxes, setIsAddingBoxes] = useState(false);
 
-  async function confirmDeletion() {
+  function confirmDeletion() {
     if (hasBoxes) return onRefuse(describeFieldError('row_not_empty'));
 
-    const isConfirmed = await confirm({
+    runConfirmedAction({
       title: t('rows.rowDeletion.title', { name: row.name }),
       message: t('rows.rowDeletion.message'),
       confirmLabel: t('common.delete'),
-      isDestructive: true,
+      async action() {
+        await deleteRow(row.id);
+        if (navigation.isFocused()) navigation.goBack();
+      },
+      successMessage: t('rows.rowDeletion.done', { name: row.name }),
     });
-    if (!isConfirmed) return;
-    await deleteRow(row.id);
-    showSuccess(t('rows.rowDeletion.done', { name: row.name }));
-    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
@@ -49,7 +45,7 @@ export function RowBoxesFooter({ row, onRefuse }: Props) {
           variant="secondary"
           label={t('rows.rowDeletion.action')}
           disabled={isRunning}
-          onPress={() => runAction(confirmDeletion)}
+          onPress={confirmDeletion}
         />
         <ActionButton
           icon="plus"

@@ -14,6 +14,7 @@ import { SquareButton } from '@/components/SquareButton';
 import { SCREEN_PADDING, spacing } from '@/components/theme';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
 import { useServices } from '@/context/ServicesProvider';
+import { getRowSection } from '@/domain/boxSections';
 import { findById, listRowBoxes } from '@/domain/farmState';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -31,10 +32,7 @@ export function RowBoxesScreen({ navigation, route }: ScreenProps<'RowBoxes'>) {
   const selection = useBoxSelection();
   const [refusal, setRefusal] = useState<{ message: string; boxIds: ReadonlySet<string> }>();
   const row = findById(state.rows, rowId);
-  const section = useMemo(
-    () => ({ id: rowId, boxIds: state.layout.boxIdsByRowId.get(rowId) ?? [] }),
-    [rowId, state.layout],
-  );
+  const section = useMemo(() => getRowSection(state.layout, rowId), [rowId, state.layout]);
   const sections = useMemo(() => [section], [section]);
   const openBox = useCallback(
     (boxId: string) => navigation.navigate('BoxDetail', { boxId }),

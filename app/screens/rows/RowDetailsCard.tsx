@@ -6,6 +6,7 @@ import { IconCircle } from '@/components/IconCircle';
 import { ListRow } from '@/components/ListRow';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
 import { findById } from '@/domain/farmState';
+import { joinParts } from '@/locales/joinParts';
 import type { Row } from '@/types/api';
 
 export function RowDetailsCard({ row }: { row: Row }) {
@@ -22,7 +23,7 @@ export function RowDetailsCard({ row }: { row: Row }) {
     <ListRow
       variant="card"
       title={t('rows.details')}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinParts(details)}
       leading={<IconCircle icon="view-grid-outline" tone="primary" />}
       trailing={
         isOwner && (

@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { buildNumberSchema, buildRequiredTextSchema } from '@/app/forms/fieldSchemas';
+import { SubmitBar } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useFeedback } from '@/app/hooks/useFeedback';
 import { OwnerSettingNotice } from '@/app/shell/OwnerSettingNotice';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
-import { ActionBar } from '@/components/ActionBar';
-import { ActionButton } from '@/components/ActionButton';
 import { FormTextField } from '@/components/FormTextField';
-import { InlineNotice } from '@/components/InlineNotice';
 import { ScrollBody } from '@/components/ScrollBody';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
 import { useRowWrites } from '@/context/useRowWrites';
@@ -39,7 +37,7 @@ export function RowFormScreen({ navigation, route }: ScreenProps<'RowForm'>) {
   const rowId = route.params?.rowId;
   const row = findById(rows, rowId);
 
-  const { formik, formError, submit } = useForm({
+  const form = useForm({
     initialValues: buildInitialValues(row, systems),
     schema: rowId ? updateSchema : creationSchema,
     confirmsDiscard: true,
@@ -62,23 +60,13 @@ export function RowFormScreen({ navigation, route }: ScreenProps<'RowForm'>) {
     <StackScreenFrame
       title={t(row ? 'rows.form.editTitle' : 'rows.form.addTitle')}
       subtitle={row?.name}
-      footer={
-        isOwner && (
-          <ActionBar>
-            <ActionButton
-              label={t(row ? 'common.save' : 'rows.addRow')}
-              isLoading={formik.isSubmitting}
-              onPress={submit}
-            />
-          </ActionBar>
-        )
-      }
+      footer={isOwner && <SubmitBar form={form} label={t(row ? 'common.save' : 'rows.addRow')} />}
     >
       <ScrollBody>
         <OwnerSettingNotice />
-        {!!formError && <InlineNotice tone="danger" message={formError} />}
+
         {isOwner && (
-          <FormikProvider value={formik}>
+          <FormikProvider value={form.formik}>
             <FormTextField
               name="name"
               label={t('rows.form.name')}
@@ -87,7 +75,9 @@ export function RowFormScreen({ navigation, route }: ScreenProps<'RowForm'>) {
               autoCorrect={false}
               autoFocus={!row}
             />
-            {!row && <BoxCountField rowName={formik.values.name} onSubmitEditing={submit} />}
+            {!row && (
+              <BoxCountField rowName={form.formik.values.name} onSubmitEditing={form.submit} />
+            )}
             <WaterSystemField />
             <FormTextField
               name="columnCount"
@@ -95,7 +85,7 @@ export function RowFormScreen({ navigation, route }: ScreenProps<'RowForm'>) {
               hint={t('common.optional')}
               helperText={t('rows.form.columnCountHelp')}
               keyboardType="number-pad"
-              onSubmitEditing={submit}
+              onSubmitEditing={form.submit}
             />
           </FormikProvider>
         )}

@@ -15,6 +15,8 @@ import { SCREEN_PADDING, spacing } from '@/components/theme';
 import { useBottomInset } from '@/components/useBottomInset';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
 import { useRowWrites } from '@/context/useRowWrites';
+import { reorderIds } from '@/domain/reorderIds';
+import { joinParts } from '@/locales/joinParts';
 import type { Row } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -38,12 +40,6 @@ export function RowsScreen({ navigation }: ScreenProps<'Rows'>) {
   function renderMoveButton(row: Row, direction: 'up' | 'down') {
     const targetIndex = rows.indexOf(row) + (direction === 'up' ? -1 : 1);
 
-    function moveRow() {
-      const ids = rows.filter((other) => other !== row).map((other) => other.id);
-      ids.splice(targetIndex, 0, row.id);
-      runAction(() => reorderRows(ids));
-    }
-
     return (
       <SquareButton
         key={direction}
@@ -51,7 +47,7 @@ export function RowsScreen({ navigation }: ScreenProps<'Rows'>) {
         icon={`arrow-${direction}`}
         label={t(direction === 'up' ? 'rows.moveUp' : 'rows.moveDown', { name: row.name })}
         disabled={isRunning || !rows[targetIndex]}
-        onPress={moveRow}
+        onPress={() => runAction(() => reorderRows(reorderIds(rows, row.id, targetIndex)))}
       />
     );
   }
@@ -78,7 +74,7 @@ export function RowsScreen({ navigation }: ScreenProps<'Rows'>) {
   return (
     <StackScreenFrame
       title={t('rows.title')}
-      subtitle={counts.join(' · ')}
+      subtitle={joinParts(counts)}
       footer={
         isOwner && (
           <ActionBar>

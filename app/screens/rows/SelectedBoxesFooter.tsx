@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAction } from '@/app/hooks/useAction';
-import { useFeedback } from '@/app/hooks/useFeedback';
+import { useConfirmedAction } from '@/app/hooks/useConfirmedAction';
 import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';
-import { useConfirm } from '@/components/ConfirmProvider';
 import { useRowWrites } from '@/context/useRowWrites';
 import { LIMITS } from '@/domain/limits';
 import type { Box } from '@/types/api';
@@ -16,10 +14,8 @@ type Props = { boxes: Box[]; onRefuse(message: string): void; onFinish(): void }
 
 export function SelectedBoxesFooter({ boxes, onRefuse, onFinish }: Props) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const { deleteBoxes } = useRowWrites();
-  const { showSuccess } = useFeedback();
-  const { runAction, isRunning } = useAction();
+  const { runConfirmedAction, isRunning } = useConfirmedAction();
   const [isMoving, setIsMoving] = useState(false);
   const boxIds = boxes.map((box) => box.id);
   const count = boxes.length;
@@ -27,7 +23,7 @@ export function SelectedBoxesFooter({ boxes, onRefuse, onFinish }: Props) {
     count > LIMITS.boxSelectionCount &&
     t('rows.tooManySelected', { max: LIMITS.boxSelectionCount });
 
-  async function confirmDeletion() {
+  function confirmDeletion() {
     if (limitRefusal) return onRefuse(limitRefusal);
     const occupiedBoxes = boxes.filter((box) => box.crab);
     if (occupiedBoxes[0]) {
@@ -35,16 +31,13 @@ export function SelectedBoxesFooter({ boxes, onRefuse, onFinish }: Props) {
       return onRefuse(t('rows.boxDeletion.occupied', values));
     }
 
-    const isConfirmed = await confirm({
+    runConfirmedAction({
       title: t('rows.boxDeletion.title', { count, code: boxes[0]?.code ?? '' }),
       message: t('rows.boxDeletion.message', { count }),
       confirmLabel: t('common.delete'),
-      isDestructive: true,
+      action: () => deleteBoxes(boxIds).then(onFinish),
+      successMessage: t('rows.boxDeletion.done', { count }),
     });
-    if (!isConfirmed) return;
-    await deleteBoxes(boxIds);
-    showSuccess(t('rows.boxDeletion.done', { count }));
-    onFinish();
   }
 
   return (
@@ -55,7 +48,7 @@ export function SelectedBoxesFooter({ boxes, onRefuse, onFinish }: Props) {
           icon="delete-outline"
           label={t('rows.boxDeletion.action', { count })}
           disabled={isRunning}
-          onPress={() => runAction(confirmDeletion)}
+          onPress={confirmDeletion}
         />
         <ActionButton
           icon="arrow-right"

@@ -9,6 +9,7 @@ import { stockingSchema, type StockingValues } from '@/app/screens/box/stockingF
 import { ActionSheet } from '@/components/ActionSheet';
 import { useFormatter } from '@/context/useFormatter';
 import { toOptionalNumber } from '@/domain/parseDecimal';
+import { joinParts } from '@/locales/joinParts';
 
 type Props = OptionSheetProps & { values: StockingValues; onChange(values: StockingValues): void };
 
@@ -38,7 +39,7 @@ export function StockingOptionsRow({ values, onChange, isOpen, onOpenChange }: P
       <OptionRow
         icon="plus"
         label={label}
-        value={parts.filter(Boolean).join(' · ') || t('scanner.noStockingOptions')}
+        value={joinParts(parts) || t('scanner.noStockingOptions')}
         onPress={() => onOpenChange(true)}
       />
       <ActionSheet isOpen={isOpen} onClose={() => onOpenChange(false)} title={label}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
 import { listActive } from '@/domain/farmState';
 import { describeTimeZone } from '@/domain/timeZones';
+import { joinParts } from '@/locales/joinParts';
 
 import { SettingsRow } from './SettingsRow';
 import { SettingsSection } from './SettingsSection';
@@ -30,10 +31,10 @@ export function FarmSections() {
         <SettingsRow
           icon="view-grid-outline"
           title={t('settings.rows')}
-          subtitle={[
+          subtitle={joinParts([
             t('settings.rowCount', { count: rows.length }),
             t('settings.boxCount', { count: boxesById.size }),
-          ].join(' · ')}
+          ])}
           onPress={() => navigate('Rows')}
         />
         {isOwner && (

@@ -11,6 +11,7 @@ import { useFarm } from '@/context/FarmProvider';
 import { useAccount, useQueueItems } from '@/context/SessionProvider';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
 import { isPending, isRejected } from '@/domain/queueItems';
+import { joinParts } from '@/locales/joinParts';
 
 import { FarmSections } from './FarmSections';
 import { PreferenceRows } from './PreferenceRows';
@@ -68,7 +69,7 @@ function SyncQueueRow() {
     <SettingsRow
       icon="cloud-upload-outline"
       title={t('settings.syncQueue')}
-      subtitle={counts.filter(Boolean).join(' · ') || t('settings.allSent')}
+      subtitle={joinParts(counts) || t('settings.allSent')}
       onPress={() => navigate('SyncQueue')}
     />
   );

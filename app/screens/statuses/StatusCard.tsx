@@ -7,6 +7,7 @@ import { spacing } from '@/components/theme';
 import { useFarm } from '@/context/FarmProvider';
 import { findInitialStatus } from '@/domain/farmState';
 import { splitTimeLimit } from '@/domain/timeLimitUnits';
+import { joinParts } from '@/locales/joinParts';
 import type { CrabStatus } from '@/types/api';
 
 type Props = Pick<ListRowProps, 'actions' | 'onPress'> & { status: CrabStatus };
@@ -32,7 +33,7 @@ export function StatusCard({ status, actions, onPress }: Props) {
       variant="card"
       title={status.name}
       titleColor={status.archived ? 'textSecondary' : undefined}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinParts(details)}
       leading={<ColorDot color={status.colour} size={14} />}
       actions={actions}
       onPress={onPress}

@@ -4,6 +4,7 @@ import { useAction } from '@/app/hooks/useAction';
 import { AppText } from '@/components/AppText';
 import { SquareButton } from '@/components/SquareButton';
 import { useStatusWrites } from '@/context/useStatusWrites';
+import { reorderIds } from '@/domain/reorderIds';
 import type { CrabStatus } from '@/types/api';
 
 import { StatusCard } from './StatusCard';
@@ -14,9 +15,7 @@ export function StatusOrderList({ statuses }: { statuses: CrabStatus[] }) {
   const { runAction, isRunning } = useAction();
 
   function moveStatus(statusId: string, targetIndex: number) {
-    const ids = statuses.map(({ id }) => id).filter((id) => id !== statusId);
-    ids.splice(targetIndex, 0, statusId);
-    runAction(() => reorderStatuses(ids));
+    runAction(() => reorderStatuses(reorderIds(statuses, statusId, targetIndex)));
   }
 
   return (

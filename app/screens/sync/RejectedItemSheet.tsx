@@ -17,7 +17,7 @@ export function RejectedItemSheet({ item, reason, onClose }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openFarmId } = useAccount();
-  const { resend, dismiss } = useRejectedItemActions();
+  const { resendItems, dismissItems } = useRejectedItemActions();
   const dependents = listDependentItems(useQueueItems(), item);
 
   function openCorrection() {
@@ -40,12 +40,12 @@ export function RejectedItemSheet({ item, reason, onClose }: Props) {
       <ActionButton
         variant="secondary"
         label={t('sync.sendAgain')}
-        onPress={() => resend([item, ...dependents])}
+        onPress={() => resendItems([item, ...dependents])}
       />
       <ActionButton
         variant="dangerTinted"
         label={t('sync.dismiss')}
-        onPress={() => dismiss([item, ...dependents])}
+        onPress={() => dismissItems([item, ...dependents])}
       />
     </ActionSheet>
   );

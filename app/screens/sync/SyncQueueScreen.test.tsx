@@ -2,15 +2,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApiError } from '@/test/fakeApi/createFakeTransport';
 import { buildBox, buildCrab, buildSnapshot } from '@/test/helpers/builders';
+import { pressButton } from '@/test/helpers/controls';
 import { draftFeeding, draftReading } from '@/test/helpers/drafts';
 import { navigateTo, renderApp } from '@/test/helpers/renderApp';
 
 const snapshot = buildSnapshot({ boxes: [buildBox('A-001'), buildBox('A-002')] });
-
-const press = async (name) => {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-};
 
 function buildRefusal({ payload }, field, code) {
   return new FakeApiError('validation_failed', [{ itemId: payload.id, field, code }]);
@@ -35,7 +31,7 @@ it('counts pending items in the banner and lists them', async () => {
   await act(() => session.saveItems([7.9, 8.2].map(draftReading)));
   expect(screen.getByText('Offline · 2 pending items')).toBeOnTheScreen();
 
-  await press(/View/);
+  await pressButton(/View/);
 
   expect(await screen.findByText('pH 7.9')).toBeOnTheScreen();
   expect(screen.getByText('pH 8.2')).toBeOnTheScreen();
@@ -73,11 +69,11 @@ it('lists a rejected item with its reason', async () => {
 it('sends a corrected value', async () => {
   const { api } = await renderWithRejectedReading();
   await navigateTo('SyncQueue');
-  await press(/pH 15/);
-  await press('Correct');
+  await pressButton(/pH 15/);
+  await pressButton('Correct');
 
   fireEvent.changeText(await screen.findByDisplayValue('15'), '7,5');
-  await press('Save and send');
+  await pressButton('Save and send');
 
   await waitFor(() =>
     expect(api.storedItems.map(({ payload }) => payload.value)).toEqual([8, 7.5]),
@@ -92,12 +88,12 @@ it('keeps the value of a reading whose time was refused', async () => {
     code: 'future_time',
   });
   await navigateTo('SyncQueue');
-  await press(/pH 8.3/);
-  await press('Correct');
+  await pressButton(/pH 8.3/);
+  await pressButton('Correct');
 
-  await press(/^Time:/);
+  await pressButton(/^Time:/);
   await act(async () => device.dateTimePicker.confirm(new Date('2026-01-05T08:00:00Z')));
-  await press('Save and send');
+  await pressButton('Save and send');
 
   await waitFor(() =>
     expect(api.storedItems[1]?.payload).toMatchObject({
@@ -110,28 +106,32 @@ it('keeps the value of a reading whose time was refused', async () => {
 it('deletes a rejected item only after a confirmation', async () => {
   const { session } = await renderWithRejectedReading();
   await navigateTo('SyncQueue');
-  await press(/pH 15/);
+  await pressButton(/pH 15/);
 
-  await press('Dismiss');
+  await pressButton('Dismiss');
   expect(session.queueStore.getState().items).toHaveLength(1);
   await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Dismiss' }).at(-1)));
 
   expect(await screen.findByText('Everything is saved')).toBeOnTheScreen();
 });
 
-it('refuses a correction that leaves a stocking in an occupied box', async () => {
+it.each([
+  ['an occupied box', buildBox('A-001', buildCrab()), 'This box is already occupied'],
+  ['a deleted box', buildBox('A-002'), 'This box no longer exists'],
+])('refuses a correction that leaves a stocking in %s', async (_case, remainingBox, expected) => {
   const { api, session, setOnline } = await renderApp({ snapshot, isOnline: false });
   const [item] = await act(() =>
     session.saveItems([{ kind: 'stocking', boxId: 'A-001', payload: { boxId: 'A-001' } }]),
   );
-  api.updateSnapshot({ boxes: [buildBox('A-001', buildCrab())] });
+  const deletedBoxIds = remainingBox.id === 'A-001' ? [] : ['A-001'];
+  api.updateSnapshot({ boxes: [remainingBox], deletedBoxIds });
   api.fail('/crabs', buildRefusal(item, 'boxId', 'box_occupied'));
   await setOnline(true);
   await navigateTo('ItemCorrection', { item: session.queueStore.getState().items[0] });
 
-  await press('Save and send');
+  await pressButton('Save and send');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('This box is already occupied');
+  expect(await screen.findByRole('alert')).toHaveTextContent(expected);
   expect(api.listRequests('/crabs')).toHaveLength(1);
 });
 

@@ -2,22 +2,18 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { describeError } from '@/app/forms/describeError';
 import { useAction } from '@/app/hooks/useAction';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';
 import { ButtonRow } from '@/components/ButtonRow';
 import { EmptyState } from '@/components/EmptyState';
-import { InlineNotice } from '@/components/InlineNotice';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SCREEN_PADDING, spacing } from '@/components/theme';
 import { useBottomInset } from '@/components/useBottomInset';
-import { classifyFailure } from '@/context/classifyFailure';
-import { useIsOffline, useQueueItems, useSession } from '@/context/SessionProvider';
+import { useQueueItems, useSession } from '@/context/SessionProvider';
 import { isPending, isRejected, mapParentItems } from '@/domain/queueItems';
 import type { QueueItem } from '@/types/queue';
 
@@ -25,6 +21,7 @@ import { describeRejection } from './describeRejection';
 import { PendingItemRow } from './PendingItemRow';
 import { RejectedItemCard } from './RejectedItemCard';
 import { RejectedItemSheet } from './RejectedItemSheet';
+import { SyncFailureNotice } from './SyncFailureNotice';
 import { useRejectedItemActions } from './useRejectedItemActions';
 
 type Line = QueueItem | 'rejectedHeader' | 'bulkActions' | 'pendingHeader';
@@ -34,7 +31,7 @@ export function SyncQueueScreen() {
   const session = useSession();
   const bottomInset = useBottomInset();
   const { runAction, isRunning } = useAction();
-  const { resend, dismiss } = useRejectedItemActions();
+  const { resendItems, dismissItems } = useRejectedItemActions();
   const [selectedItem, setSelectedItem] = useState<QueueItem>();
   const items = useQueueItems();
   const rejectedItems = items.filter(isRejected);
@@ -71,13 +68,13 @@ export function SyncQueueScreen() {
                 isCompact
                 variant="secondary"
                 label={t('sync.sendAllAgain')}
-                onPress={() => resend(rejectedItems)}
+                onPress={() => resendItems(rejectedItems)}
               />
               <ActionButton
                 isCompact
                 variant="dangerTinted"
                 label={t('sync.dismissAll')}
-                onPress={() => dismiss(rejectedItems)}
+                onPress={() => dismissItems(rejectedItems)}
               />
             </ButtonRow>
           </View>
@@ -90,7 +87,7 @@ export function SyncQueueScreen() {
               trailingText={String(pendingItems.length)}
               style={styles.spaced}
             />
-            <SyncFailureNotice />
+            <SyncFailureNotice style={styles.spaced} />
           </>
         );
       default:
@@ -149,21 +146,6 @@ export function SyncQueueScreen() {
         />
       )}
     </StackScreenFrame>
-  );
-}
-
-function SyncFailureNotice() {
-  const { t } = useTranslation();
-  const { error } = useStore(useSession().syncStore);
-  const isOffline = useIsOffline();
-  if (!error && !isOffline) return null;
-
-  const { code } = classifyFailure(error);
-  let message = describeError(error);
-  if (!error || code === 'network') message = t('sync.offlineNotice');
-  if (code === 'storage') message = t('sync.storageNotice');
-  return (
-    <InlineNotice tone="warning" icon="cloud-off-outline" message={message} style={styles.spaced} />
   );
 }
 

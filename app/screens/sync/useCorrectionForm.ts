@@ -7,12 +7,12 @@ import { describeFieldError } from '@/app/forms/describeError';
 import {
   buildNumberSchema,
   FEED_RULES,
+  getReadingRules,
   WEIGHT_RULES,
   type NumberRules,
 } from '@/app/forms/fieldSchemas';
 import { useForm } from '@/app/forms/useForm';
 import { useFeedback } from '@/app/hooks/useFeedback';
-import { getReadingRules } from '@/app/screens/water/readingForm';
 import { useFarm } from '@/context/FarmProvider';
 import { useSession } from '@/context/SessionProvider';
 import { useFormatter } from '@/context/useFormatter';
@@ -42,10 +42,15 @@ export function useCorrectionForm(item: QueueItem) {
       date: original.date ?? '',
     },
     schema: object({
-      targetBoxId: string().test({
-        message: () => describeFieldError('box_occupied'),
-        test: (boxId) => !state.boxesById.get(boxId ?? '')?.crab,
-      }),
+      targetBoxId: string()
+        .test({
+          message: () => t('box.deletedTitle'),
+          test: (boxId) => !boxId || state.boxesById.has(boxId),
+        })
+        .test({
+          message: () => describeFieldError('box_occupied'),
+          test: (boxId) => !state.boxesById.get(boxId ?? '')?.crab,
+        }),
       value: valueField ? buildNumberSchema(valueField.rules) : string(),
       date: buildDateSchema(getToday),
     }),

@@ -1,6 +1,7 @@
 import { describeItem } from '@/app/screens/box/describeEntry';
 import { useAccount } from '@/context/SessionProvider';
 import { useZonedFormatter } from '@/context/useFormatter';
+import { joinParts } from '@/locales/joinParts';
 import type { QueueItem } from '@/types/queue';
 
 /** Describes a queue item with its box and time, and with its farm when that is not open. */
@@ -19,8 +20,4 @@ export function useItemText(item: QueueItem) {
       isOtherFarm ? labels.farmName : undefined,
     ]),
   };
-}
-
-function joinParts(parts: (string | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }

@@ -1,34 +1,31 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/app/hooks/useAction';
+import { useConfirmedAction } from '@/app/hooks/useConfirmedAction';
 import { useFeedback } from '@/app/hooks/useFeedback';
-import { useConfirm } from '@/components/ConfirmProvider';
 import { useSession } from '@/context/SessionProvider';
 import type { QueueItem } from '@/types/queue';
 
 export function useRejectedItemActions() {
   const { t } = useTranslation();
   const session = useSession();
-  const confirm = useConfirm();
+  const { runConfirmedAction } = useConfirmedAction();
   const { runAction } = useAction();
   const { showSuccess } = useFeedback();
 
   return {
-    resend: (items: QueueItem[]) =>
+    resendItems: (items: QueueItem[]) =>
       runAction(async () => {
         await session.resendItems(items);
         showSuccess(t('sync.queuedAgain'));
       }),
 
-    dismiss: (items: QueueItem[]) =>
-      runAction(async () => {
-        const isConfirmed = await confirm({
-          title: t('sync.dismissTitle', { count: items.length }),
-          message: t('sync.dismissMessage'),
-          confirmLabel: t('sync.dismiss'),
-          isDestructive: true,
-        });
-        if (isConfirmed) await session.dismissItems(items.map((item) => item.payload.id));
+    dismissItems: (items: QueueItem[]) =>
+      runConfirmedAction({
+        title: t('sync.dismissTitle', { count: items.length }),
+        message: t('sync.dismissMessage'),
+        confirmLabel: t('sync.dismiss'),
+        action: () => session.dismissItems(items.map((item) => item.payload.id)),
       }),
   };
 }

@@ -25,7 +25,7 @@ import {
   getLatestAllowedTime,
   type ReadingFormValues,
 } from './readingForm';
-import { SaveBar } from './SaveBar';
+import { LongFormSubmitBar } from './LongFormSubmitBar';
 
 export function AddReadingScreen({ route, navigation }: ScreenProps<'AddReading'>) {
   const { t } = useTranslation();
@@ -68,7 +68,7 @@ export function AddReadingScreen({ route, navigation }: ScreenProps<'AddReading'
         subtitle={t('water.form.subtitle')}
         footer={
           parameters.length > 0 && (
-            <SaveBar
+            <LongFormSubmitBar
               label={t('water.form.save')}
               form={{ formik, submit, formError: lacksValue ? t('water.form.noValue') : formError }}
             />

@@ -10,6 +10,7 @@ import { classifyReading, isOutsideTarget } from '@/domain/classifyReading';
 import { estimateAmmonia, UNIONISED_AMMONIA } from '@/domain/estimateAmmonia';
 import type { SystemState } from '@/domain/waterState';
 import { formatReading, formatTarget } from '@/locales/formatReading';
+import { joinParts } from '@/locales/joinParts';
 
 import { ValueCard, ValueCardSection } from './ValueCard';
 
@@ -45,7 +46,7 @@ export function AmmoniaCard({ systemState, explainsAbsence }: Props) {
       value={estimate.value}
       format={UNIONISED_AMMONIA}
       band={band}
-      caption={[t('water.ammonia.estimate'), formatTarget(UNIONISED_AMMONIA), system].join(' · ')}
+      caption={joinParts([t('water.ammonia.estimate'), formatTarget(UNIONISED_AMMONIA), system])}
     >
       <ValueCardSection>
         <AppText variant="small">{t('water.ammonia.inputs')}</AppText>

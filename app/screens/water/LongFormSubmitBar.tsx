@@ -13,7 +13,7 @@ type Props = {
 };
 
 /** The footer of a long form. It also reports field errors, which may be scrolled out of view. */
-export function SaveBar({ label, form }: Props) {
+export function LongFormSubmitBar({ label, form }: Props) {
   const { t } = useTranslation();
   const { submitCount, isValid } = form.formik;
   const formError = submitCount > 0 && !isValid ? t('water.checkFields') : form.formError;

@@ -9,6 +9,7 @@ import { useFormatter } from '@/context/useFormatter';
 import { findAdvice } from '@/domain/classifyReading';
 import type { ParameterState } from '@/domain/waterState';
 import { formatReading, formatTarget } from '@/locales/formatReading';
+import { joinParts } from '@/locales/joinParts';
 
 import { TrendLine } from './TrendLine';
 import { ValueCard, ValueCardSection } from './ValueCard';
@@ -36,7 +37,7 @@ export function ParameterCard({ state, showsSystem, now, onPress }: Props) {
       band={newest?.band === 'noTarget' ? undefined : newest?.band}
       worstBand={worst?.band}
       isDimmed={newest?.isOld}
-      caption={captionParts.filter(Boolean).join(' · ')}
+      caption={joinParts(captionParts)}
       chart={newest && <TrendLine state={newest} />}
       onPress={onPress}
     >

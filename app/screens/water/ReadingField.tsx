@@ -2,7 +2,7 @@ import { useField, useFormikContext } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { validateNumber } from '@/app/forms/fieldSchemas';
+import { getReadingRules, validateNumber } from '@/app/forms/fieldSchemas';
 import { BandBadge } from '@/components/BandBadge';
 import { TextField } from '@/components/TextField';
 import { classifyReading, findAdvice } from '@/domain/classifyReading';
@@ -12,7 +12,7 @@ import { formatLimits, formatTarget } from '@/locales/formatReading';
 import type { WaterParameter } from '@/types/api';
 
 import { getNumberKeyboard } from './getNumberKeyboard';
-import { getReadingRules, isIncompleteNumber } from './readingForm';
+import { isIncompleteNumber } from './readingForm';
 
 type Props = { parameter: WaterParameter; lastValue?: number };
 

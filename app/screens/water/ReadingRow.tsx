@@ -11,6 +11,7 @@ import { useFormatter } from '@/context/useFormatter';
 import { classifyReading } from '@/domain/classifyReading';
 import type { ListedReading } from '@/domain/mergeReadings';
 import { formatReading } from '@/locales/formatReading';
+import { joinParts } from '@/locales/joinParts';
 import type { WaterParameter } from '@/types/api';
 
 type Props = {
@@ -48,7 +49,7 @@ export function ReadingRow({ reading, parameter, systemName, onVoid }: Props) {
           )}
         </View>
         <AppText variant="caption">
-          {[time, systemName, reading.byName ?? formerMember].filter(Boolean).join(' · ')}
+          {joinParts([time, systemName, reading.byName ?? formerMember])}
         </AppText>
         {voided && (
           <AppText variant="caption" weight="medium" color="text">

@@ -2,27 +2,25 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAction } from '@/app/hooks/useAction';
-import { useSaveItems } from '@/app/hooks/useSaveItems';
+import { UnavailableScreen } from '@/app/screens/box/UnavailableScreen';
 import { QueryState } from '@/app/shell/QueryState';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';
-import { useConfirm } from '@/components/ConfirmProvider';
 import { EmptyState } from '@/components/EmptyState';
 import { SCREEN_PADDING, spacing } from '@/components/theme';
+import { ThemedRefreshControl } from '@/components/ThemedRefreshControl';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
 import { useAccount } from '@/context/SessionProvider';
-import { useFormatter } from '@/context/useFormatter';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
 import { useReadings } from '@/context/useReadings';
 import { findById } from '@/domain/farmState';
 import { canVoidReading } from '@/domain/mergeReadings';
-import { formatReading, formatTarget } from '@/locales/formatReading';
-import type { Reading, WaterParameter } from '@/types/api';
+import { formatTarget } from '@/locales/formatReading';
 import type { ScreenProps } from '@/types/navigation';
 
 import { ReadingRow } from './ReadingRow';
+import { useVoidReading } from './useVoidReading';
 
 export function ReadingsScreen({ route, navigation }: ScreenProps<'Readings'>) {
   const { t } = useTranslation();
@@ -37,9 +35,10 @@ export function ReadingsScreen({ route, navigation }: ScreenProps<'Readings'>) {
   const parameter = findById(parameters, parameterId);
   if (!parameter) {
     return (
-      <StackScreenFrame title={t('water.list.title')}>
-        <EmptyState icon="waves" title={t('errors.request.not_found')} />
-      </StackScreenFrame>
+      <UnavailableScreen
+        screenTitle={t('water.list.title')}
+        title={t('errors.request.not_found')}
+      />
     );
   }
 
@@ -98,38 +97,13 @@ export function ReadingsScreen({ route, navigation }: ScreenProps<'Readings'>) {
           ) : undefined
         }
         onEndReached={query.loadNextPage}
-        refreshing={isRefreshing}
-        onRefresh={onRefresh}
+        refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
         // Otherwise a new reading is inserted above the visible rows.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
     </StackScreenFrame>
   );
-}
-
-function useVoidReading() {
-  const { t } = useTranslation();
-  const { formatDateTime } = useFormatter();
-  const { runAction } = useAction();
-  const confirm = useConfirm();
-  const saveItems = useSaveItems();
-
-  return (reading: Reading, parameter: WaterParameter) =>
-    runAction(async () => {
-      const isConfirmed = await confirm({
-        title: t('water.list.voidTitle'),
-        message: t('water.list.voidMessage', {
-          value: formatReading(reading.value, parameter),
-          time: formatDateTime(reading.at),
-        }),
-        confirmLabel: t('water.list.voidConfirm'),
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
-      const payload = { readingId: reading.id };
-      await saveItems([{ kind: 'readingVoid', payload }], t('water.list.voided'));
-    });
 }
 
 const styles = StyleSheet.create({

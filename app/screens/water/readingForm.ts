@@ -1,6 +1,6 @@
 import { object, string } from 'yup';
 
-import { buildNumberSchema, type NumberRules } from '@/app/forms/fieldSchemas';
+import { buildNumberSchema, getReadingRules } from '@/app/forms/fieldSchemas';
 import { MINUTE_MS } from '@/domain/farmTime';
 import { toOptionalNumber } from '@/domain/parseDecimal';
 import { i18n } from '@/locales/i18n';
@@ -18,11 +18,6 @@ export type ReadingFormValues = {
 
 export function getLatestAllowedTime(now: Date): Date {
   return new Date(now.getTime() + FUTURE_TOLERANCE_MS);
-}
-
-export function getReadingRules(parameter: WaterParameter): NumberRules {
-  const { validMin, validMax, decimals, unit } = parameter;
-  return { min: validMin, max: validMax, decimalCount: decimals, unit };
 }
 
 export function buildReadingSchema(

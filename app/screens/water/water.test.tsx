@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildLatestReading,
@@ -7,41 +7,37 @@ import {
   EARLIER_TIME,
   USER_ID,
 } from '@/test/helpers/builders';
+import { fillField, pressButton } from '@/test/helpers/controls';
 import { navigateTo, renderApp } from '@/test/helpers/renderApp';
 import type { Reading } from '@/types/api';
-
-const pressButton = (name: string | RegExp) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
-const typeValue = (label: string, text: string) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 describe('Add reading', () => {
   async function openForm(options?: Parameters<typeof renderApp>[0]) {
     const app = await renderApp(options);
     await navigateTo('AddReading');
-    const listQueued = () => app.session.queueStore.getState().items;
-    const waitForStored = async () => {
+    const listQueuedItems = () => app.session.queueStore.getState().items;
+    const waitForStoredItems = async () => {
       await waitFor(() => expect(app.api.storedItems).not.toHaveLength(0));
       return app.api.storedItems.map((item) => item.payload);
     };
-    return { ...app, listQueued, waitForStored };
+    return { ...app, listQueuedItems, waitForStoredItems };
   }
 
   it('shows the band of a value as it is typed', async () => {
     await openForm();
 
-    await typeValue('pH', '8.6');
+    await fillField('pH', '8.6');
 
     expect(screen.getByText('Warning')).toBeOnTheScreen();
   });
 
   it('saves a value typed with a decimal comma', async () => {
-    const { waitForStored } = await openForm();
+    const { waitForStoredItems } = await openForm();
 
-    await typeValue('pH', '7,9');
+    await fillField('pH', '7,9');
     await pressButton('Save readings');
 
-    expect(await waitForStored()).toMatchObject([{ parameterId: 'ph', value: 7.9 }]);
+    expect(await waitForStoredItems()).toMatchObject([{ parameterId: 'ph', value: 7.9 }]);
   });
 
   it.each([
@@ -49,75 +45,75 @@ describe('Add reading', () => {
     ['7.912', 'Use at most 2 decimal places'],
     ['15', 'Enter a value from 0 to 14'],
   ])('refuses %s and keeps it in its field', async (text, expected) => {
-    const { listQueued } = await openForm({ isOnline: false });
+    const { listQueuedItems } = await openForm({ isOnline: false });
 
-    await typeValue('Salinity', '20');
-    await typeValue('pH', text);
+    await fillField('Salinity', '20');
+    await fillField('pH', text);
     await pressButton('Save readings');
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
     expect(screen.getByLabelText('pH')).toHaveDisplayValue(text);
-    expect(listQueued()).toEqual([]);
+    expect(listQueuedItems()).toEqual([]);
   });
 
   it('saves 0 as the only reading when the other fields are blank', async () => {
-    const { waitForStored } = await openForm();
+    const { waitForStoredItems } = await openForm();
 
-    await typeValue('Salinity', '0');
+    await fillField('Salinity', '0');
     await pressButton('Save readings');
 
-    expect(await waitForStored()).toMatchObject([{ parameterId: 'salinity', value: 0 }]);
+    expect(await waitForStoredItems()).toMatchObject([{ parameterId: 'salinity', value: 0 }]);
   });
 
   it('requires at least one value', async () => {
     await openForm();
 
-    await typeValue('pH', ' ');
+    await fillField('pH', ' ');
     await pressButton('Save readings');
 
     expect(screen.getByText('Enter at least one value to save.')).toBeOnTheScreen();
   });
 
   it('times a reading at the save, not at the opening of the form', async () => {
-    const { api, session, waitForStored } = await openForm();
+    const { api, session, waitForStoredItems } = await openForm();
     const saveTimeMs = Date.now() + 3_600_000;
-    await typeValue('pH', '8');
+    await fillField('pH', '8');
     api.setServerTime(new Date(saveTimeMs).toISOString());
     await act(session.syncNow);
 
     await pressButton('Save readings');
 
-    const [actual] = await waitForStored();
+    const [actual] = await waitForStoredItems();
     expect(Date.parse(actual?.at ?? '')).toBeGreaterThanOrEqual(saveTimeMs);
   });
 
   it('saves the picked time', async () => {
-    const { device, waitForStored } = await openForm();
+    const { device, waitForStoredItems } = await openForm();
 
     await pressButton(/^Time:/);
     await act(async () => device.dateTimePicker.confirm(new Date(EARLIER_TIME)));
-    await typeValue('pH', '8');
+    await fillField('pH', '8');
     await pressButton('Save readings');
 
-    expect(await waitForStored()).toMatchObject([{ at: EARLIER_TIME }]);
+    expect(await waitForStoredItems()).toMatchObject([{ at: EARLIER_TIME }]);
   });
 
   it('refuses a time in the future', async () => {
-    const { device, listQueued } = await openForm({ isOnline: false });
+    const { device, listQueuedItems } = await openForm({ isOnline: false });
 
     await pressButton(/^Time:/);
     await act(async () => device.dateTimePicker.confirm(new Date(Date.now() + 3_600_000)));
-    await typeValue('pH', '8');
+    await fillField('pH', '8');
     await pressButton('Save readings');
 
     expect(screen.getByText('The time cannot be in the future')).toBeOnTheScreen();
-    expect(listQueued()).toEqual([]);
+    expect(listQueuedItems()).toEqual([]);
   });
 
   it('shows a reading saved offline on the dashboard', async () => {
     await openForm({ isOnline: false });
 
-    await typeValue('pH', '9.5');
+    await fillField('pH', '9.5');
     await pressButton('Save readings');
     await screen.findByText('Reading saved');
     await navigateTo('Tabs', { screen: 'Water' });
