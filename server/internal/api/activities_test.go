@@ -82,6 +82,21 @@ func TestNoteOnAnEmptyBoxKeepsItsText(t *testing.T) {
 	assert.Nil(t, actual[0].CrabID)
 }
 
+func TestLateActivitiesEnterTheHistoryOfADeletedBox(t *testing.T) {
+	t.Parallel()
+	f := newCrabFixture(t)
+	feeding := f.newFeeding()
+	note := f.NewItem(testutil.Object{"type": "note", "boxId": f.boxIDs[0], "text": "Cracked lid"})
+	f.harvestCrab()
+	f.deleteBoxes(f.boxIDs[0]).RequireSuccess()
+	revision := f.GetSnapshot().Revision
+
+	f.PostItems("/activities", feeding, note).RequireSuccess()
+
+	assert.Subset(t, listEntryIDs(f.getTimeline("boxId=%s", f.boxIDs[0]).Entries), []any{feeding["id"], note["id"]})
+	assert.Empty(t, f.getDelta(revision).Boxes)
+}
+
 func TestActivitiesRejectFieldsThatDoNotFitTheirType(t *testing.T) {
 	t.Parallel()
 	f := newCrabFixture(t)

@@ -2,15 +2,12 @@ package domain
 
 import "github.com/google/uuid"
 
-type defaultStatusNames struct {
-	healthy, moulting, sick, softShell string
-}
-
-var statusNamesByLanguage = map[Language]defaultStatusNames{
-	English:    {healthy: "Healthy", moulting: "Moulting", sick: "Sick", softShell: "Soft shell"},
-	Vietnamese: {healthy: "Khỏe mạnh", moulting: "Đang lột", sick: "Bị bệnh", softShell: "Vỏ mềm"},
-	Indonesian: {healthy: "Sehat", moulting: "Molting", sick: "Sakit", softShell: "Soka"},
-}
+var (
+	healthyName   = translations{"Healthy", "Khỏe mạnh", "Sehat"}
+	moultingName  = translations{"Moulting", "Đang lột", "Molting"}
+	sickName      = translations{"Sick", "Bị bệnh", "Sakit"}
+	softShellName = translations{"Soft shell", "Vỏ mềm", "Soka"}
+)
 
 var symptomsByLanguage = map[Language][]string{
 	English:    {"Not eating", "Lethargy", "Shell spots", "Fouled shell", "Black gills", "Lost limb", "Stuck moult"},
@@ -20,12 +17,11 @@ var symptomsByLanguage = map[Language][]string{
 
 // NewDefaultStatuses returns the statuses of a new farm.
 func NewDefaultStatuses(language Language) []CrabStatus {
-	names := statusNamesByLanguage[language]
 	statuses := []CrabStatus{
-		{Name: names.healthy, Colour: "#30DA88", TimeLimitBasis: BasisStatusChange},
-		{Name: names.moulting, Colour: "#FFB020", TimeLimitBasis: BasisLastCheck, TimeLimitMinutes: new(240)},
-		{Name: names.sick, Colour: "#FD1F9B", TimeLimitBasis: BasisStatusChange},
-		{Name: names.softShell, Colour: "#017EFA", TimeLimitBasis: BasisStatusChange, TimeLimitMinutes: new(120)},
+		{Name: healthyName.selectText(language), Colour: "#30DA88", TimeLimitBasis: BasisStatusChange},
+		{Name: moultingName.selectText(language), Colour: "#FFB020", TimeLimitBasis: BasisLastCheck, TimeLimitMinutes: new(240)},
+		{Name: sickName.selectText(language), Colour: "#FD1F9B", TimeLimitBasis: BasisStatusChange},
+		{Name: softShellName.selectText(language), Colour: "#017EFA", TimeLimitBasis: BasisStatusChange, TimeLimitMinutes: new(120)},
 	}
 	for index := range statuses {
 		statuses[index].ID, statuses[index].SortIndex, statuses[index].CountsAlive = uuid.New(), index, true
