@@ -1,19 +1,21 @@
 import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { makeStyles } from '@rneui/themed';
-import { useRef, type PropsWithChildren } from 'react';
+import { useRef, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { AutoFocusContext } from './AutoFocusContext';
 import { SheetOverlays } from './OverlayProvider';
+import { SheetModal } from './SheetModal';
+import { SheetScrollView } from './SheetScrollView';
 import { SquareButton } from './SquareButton';
 import { MAX_CONTENT_WIDTH, radius, SCREEN_PADDING, spacing } from './theme';
 
@@ -32,14 +34,17 @@ type ActionSheetProps = PropsWithChildren<{
  * A native Modal hosts the sheet instead of the library's portal. The children therefore keep
  * the caller's React context, and the platform handles the back button and screen-reader focus.
  */
-export function ActionSheet({ isOpen, onClose, title, subtitle, children }: ActionSheetProps) {
+export function ActionSheet({ isOpen, ...sheetProps }: ActionSheetProps) {
+  return isOpen ? <OpenSheet {...sheetProps} /> : null;
+}
+
+function OpenSheet({ onClose, title, subtitle, children }: Omit<ActionSheetProps, 'isOpen'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
-
-  if (!isOpen) return null;
+  const [canAutoFocus, setCanAutoFocus] = useState(Platform.OS !== 'android');
 
   function handleSheetClosed() {
     onClose();
@@ -48,13 +53,7 @@ export function ActionSheet({ isOpen, onClose, title, subtitle, children }: Acti
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetModal label={title} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.fill}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           {/* Takes the initial keyboard focus while the sheet's controls are still off screen. */}
@@ -62,6 +61,7 @@ export function ActionSheet({ isOpen, onClose, title, subtitle, children }: Acti
             <BottomSheet
               ref={sheetRef}
               enablePanDownToClose
+              onChange={() => setCanAutoFocus(true)}
               onClose={handleSheetClosed}
               animationConfigs={ANIMATION_CONFIG}
               topInset={insets.top + MIN_BACKDROP_HEIGHT}
@@ -76,7 +76,7 @@ export function ActionSheet({ isOpen, onClose, title, subtitle, children }: Acti
               handleComponent={SheetHandle}
               style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
             >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <SheetScrollView>
                 <View style={[styles.content, { paddingBottom: insets.bottom + SCREEN_PADDING }]}>
                   <View style={styles.header}>
                     <View style={styles.fill}>
@@ -93,15 +93,15 @@ export function ActionSheet({ isOpen, onClose, title, subtitle, children }: Acti
                       style={styles.closeButton}
                     />
                   </View>
-                  {children}
+                  <AutoFocusContext value={canAutoFocus}>{children}</AutoFocusContext>
                 </View>
-              </BottomSheetScrollView>
+              </SheetScrollView>
             </BottomSheet>
           </View>
         </KeyboardAvoidingView>
         <SheetOverlays />
       </GestureHandlerRootView>
-    </Modal>
+    </SheetModal>
   );
 }
 

@@ -1,10 +1,11 @@
 import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { ButtonRow } from './ButtonRow';
+import { DialogLayer } from './DialogLayer';
 import { spacing } from './theme';
 
 export type ConfirmOptions = {
@@ -29,13 +30,7 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <DialogLayer label={title} onRequestClose={onCancel}>
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.centered}>
         <View
           role="alertdialog"
@@ -63,7 +58,7 @@ export function ConfirmDialog({
           </View>
         </View>
       </ScrollView>
-    </Modal>
+    </DialogLayer>
   );
 }
 

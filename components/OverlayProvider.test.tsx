@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { renderComponent } from '@/test/renderComponent';
 
@@ -42,6 +43,33 @@ describe('useConfirm', () => {
 
     await waitFor(() => expect(onResult).toHaveBeenCalledWith(expected));
     expect(screen.queryByText('Delete row A?')).toBeNull();
+  });
+});
+
+describe('modals on iOS', () => {
+  it('presents no second modal for a confirmation over a sheet', async () => {
+    renderComponent(
+      <ActionSheet isOpen title="A-003" onClose={jest.fn()}>
+        <ConfirmTrigger onResult={jest.fn()} />
+      </ActionSheet>,
+    );
+
+    await pressButton('Ask');
+
+    expect(screen.getByText('Delete row A?')).toBeOnTheScreen();
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  });
+
+  it('presents a sheet only after the one that it replaces is dismissed', async () => {
+    const buildSheet = (title: string) => (
+      <ActionSheet key={title} isOpen title={title} onClose={jest.fn()} />
+    );
+    renderComponent(buildSheet('Menu'));
+
+    screen.rerender(buildSheet('Stock a crab'));
+
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
+    expect(await screen.findByText('Stock a crab')).toBeOnTheScreen();
   });
 });
 

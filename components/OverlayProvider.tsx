@@ -17,8 +17,8 @@ type SheetStack = { sheetIds: string[]; setSheetIds: Dispatch<SetStateAction<str
 const SheetStackContext = createContext<SheetStack | null>(null);
 
 /**
- * Provides toasts and confirmations. A native modal covers the root view, and iOS cannot present
- * a sibling modal over it, so both are rendered inside the topmost sheet while one is open.
+ * Provides toasts and confirmations. A native modal covers the root view, so both are rendered
+ * inside the topmost sheet while one is open.
  */
 export function OverlayProvider({ children }: PropsWithChildren) {
   const [sheetIds, setSheetIds] = useState<string[]>([]);
@@ -39,10 +39,14 @@ export function OverlayProvider({ children }: PropsWithChildren) {
   );
 }
 
-export function SheetOverlays() {
+export function useSheetStack(): SheetStack {
   const sheetStack = useContext(SheetStackContext);
-  if (!sheetStack) throw new Error('SheetOverlays requires an OverlayProvider ancestor');
-  const { sheetIds, setSheetIds } = sheetStack;
+  if (!sheetStack) throw new Error('useSheetStack requires an OverlayProvider ancestor');
+  return sheetStack;
+}
+
+export function SheetOverlays() {
+  const { sheetIds, setSheetIds } = useSheetStack();
   const sheetId = useId();
 
   useEffect(() => {

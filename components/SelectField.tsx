@@ -1,7 +1,7 @@
 import { makeStyles } from '@rneui/themed';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StatusBar, useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
 import { AppIcon } from './AppIcon';
@@ -105,6 +105,8 @@ export function SelectField<Value extends string>({
             numberOfLines: 1,
           }}
           flatListProps={{
+            // Dropdown scrolls back to the selection whenever the list mounts more options.
+            initialNumToRender: isSearchable ? undefined : options.length,
             role: 'radiogroup',
             accessibilityLabel: frameProps.label,
             ListEmptyComponent: (
@@ -154,6 +156,8 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   placeholder: { color: colors.textSecondary },
   menu: {
+    // Dropdown adds Android's status bar to a position that includes it in edge-to-edge mode.
+    top: -(StatusBar.currentHeight ?? 0),
     overflow: 'hidden',
     borderRadius: radius.button,
     borderWidth: 1,

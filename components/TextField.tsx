@@ -1,10 +1,11 @@
 import { makeStyles } from '@rneui/themed';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
+import { AutoFocusContext } from './AutoFocusContext';
 import { FieldFrame, useFieldBoxStyles, type FieldFrameProps } from './FieldFrame';
 import { SquareButton } from './SquareButton';
 import { fontFamilies, spacing, useColors } from './theme';
@@ -31,6 +32,7 @@ export function TextField({
   unit,
   accessory,
   isPassword = false,
+  autoFocus,
   onFocus,
   onBlur,
   ...inputProps
@@ -41,6 +43,7 @@ export function TextField({
   const boxStyles = useFieldBoxStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const shouldAutoFocus = useContext(AutoFocusContext) && autoFocus;
   const fontStyle = unit === undefined ? styles.textFont : styles.figureFont;
   const displayedText = inputProps.value || inputProps.placeholder;
 
@@ -64,6 +67,11 @@ export function TextField({
         {icon && <AppIcon name={icon} size={20} style={inputProps.multiline && styles.topIcon} />}
         <View style={styles.inputArea}>
           <TextInput
+            // `autoFocus` applies only on mount.
+            key={String(shouldAutoFocus)}
+            autoFocus={shouldAutoFocus}
+            // iOS number pads have no return key; this label adds one above them.
+            inputAccessoryViewButtonLabel={t('common.done')}
             aria-label={label}
             accessibilityHint={error ?? hint ?? unit}
             placeholderTextColor={colors.textSecondary}

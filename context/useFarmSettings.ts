@@ -15,8 +15,11 @@ export function useFarmSettings() {
   const path = { farmId: farm.id };
 
   return {
-    updateFarm: (body: FarmUpdate) =>
-      writeFarm((api) => api.patch('/farms/{farmId}', { path, body })),
+    updateFarm({ timezone, ...fields }: FarmUpdate) {
+      // `farm.timezone` can be this phone's alias, which must not replace the server's name.
+      const body = timezone === farm.timezone ? fields : { ...fields, timezone };
+      return writeFarm((api) => api.patch('/farms/{farmId}', { path, body }));
+    },
 
     async exportFarm() {
       // Pending items belong in the export.

@@ -1,9 +1,12 @@
 import type { Box, CrabStatus, Snapshot } from '@/types/api';
 import type { FarmDetails, FarmState, LayoutIndex } from '@/types/farm';
 
+import { resolveTimeZone } from './timeZones';
+
 export function extractFarmDetails(snapshot: Snapshot): FarmDetails {
   const { boxes, deletedBoxIds, isFull, serverTime, ...details } = snapshot;
-  return details;
+  const timezone = resolveTimeZone(details.farm.timezone);
+  return { ...details, farm: { ...details.farm, timezone } };
 }
 
 export function buildFarmState(details: FarmDetails, boxes: Box[]): FarmState {

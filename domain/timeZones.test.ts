@@ -2,6 +2,7 @@ import {
   describeTimeZone,
   formatUtcOffset,
   listSuggestedTimeZones,
+  resolveTimeZone,
   searchTimeZones,
 } from './timeZones';
 
@@ -34,4 +35,24 @@ it.each([
   ['St_Johns', 'UTC−03:30'],
 ])('formats the offset of %s as %s', (query, expected) => {
   expect(searchTimeZones(query).map(formatUtcOffset)).toContain(expected);
+});
+
+describe('resolveTimeZone', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it('keeps a name that the phone supports', () => {
+    expect(resolveTimeZone('Asia/Saigon')).toBe('Asia/Saigon');
+  });
+
+  it('returns an alias of a name that the phone lacks', () => {
+    const { DateTimeFormat } = Intl;
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+      if (options?.timeZone === 'Europe/Kyiv') throw new RangeError('invalid timeZone');
+      return new DateTimeFormat(locale, options);
+    });
+
+    const actual = resolveTimeZone('Europe/Kyiv');
+
+    expect(actual).toBe('Europe/Kiev');
+  });
 });

@@ -1,4 +1,5 @@
 import { rawTimeZones, type RawTimeZone } from '@vvo/tzdb';
+import { getTimezoneOffset } from 'date-fns-tz';
 
 import { foldText } from './foldText';
 
@@ -26,6 +27,15 @@ export function findTimeZone(name: string): TimeZone | undefined {
     TIME_ZONES.find((zone) => zone.name === name) ??
     TIME_ZONES.find((zone) => zone.group.includes(name))
   );
+}
+
+/**
+ * Returns `name`, or an alias when the phone's time zone data predates it: Hermes formats with the
+ * system's data, in which Europe/Kyiv can still be Europe/Kiev.
+ */
+export function resolveTimeZone(name: string): string {
+  const isSupported = (candidate: string) => !Number.isNaN(getTimezoneOffset(candidate));
+  return isSupported(name) ? name : (findTimeZone(name)?.group.find(isSupported) ?? name);
 }
 
 /** Lists the zone called `name`, then the others with its standard offset. */

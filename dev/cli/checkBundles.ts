@@ -6,6 +6,7 @@ import { BUILD_DIRECTORY, PROJECT_DIRECTORY } from '../backend/paths';
 import { runCommand } from '../backend/processes';
 
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'native');
+const API_URL = 'https://farm.example.com';
 const PLATFORMS = ['ios', 'android'];
 
 /** Returns the project-relative path of every module in the platform's bundle. */
@@ -29,7 +30,10 @@ async function checkBundles() {
   await runCommand(
     process.execPath,
     [EXPO_CLI_PATH, 'export', ...options, '--output-dir', OUTPUT_DIRECTORY],
-    { cwd: PROJECT_DIRECTORY, env: { ...process.env, ...EXPO_ENVIRONMENT } },
+    {
+      cwd: PROJECT_DIRECTORY,
+      env: { ...process.env, ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: API_URL },
+    },
   );
 
   for (const platform of PLATFORMS) {

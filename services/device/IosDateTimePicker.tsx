@@ -1,11 +1,13 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Modal, PlatformColor, Pressable, StyleSheet, View } from 'react-native';
+import { Button, PlatformColor, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import type { DateTimePickerProps } from '@/types/dateTimePicker';
 
+/** Not a Modal: one that is open when its sheet closes leaves the app unable to take touches. */
 export function IosDateTimePicker({
   mode,
   value,
@@ -20,18 +22,15 @@ export function IosDateTimePicker({
   const [selected, setSelected] = useState(value);
 
   return (
-    <Modal
-      transparent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onCancel}
-    >
+    <FullWindowOverlay>
       <Pressable accessible={false} style={styles.backdrop} onPress={onCancel} />
       <View
-        accessibilityViewIsModal
+        onAccessibilityEscape={onCancel}
         style={{
           backgroundColor: PlatformColor('secondarySystemGroupedBackground'),
           paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
         }}
       >
         <View style={styles.toolbar}>
@@ -50,7 +49,7 @@ export function IosDateTimePicker({
           onValueChange={(_event, date) => setSelected(date)}
         />
       </View>
-    </Modal>
+    </FullWindowOverlay>
   );
 }
 

@@ -12,10 +12,12 @@ import { lifecycle } from './lifecycle';
 import { localization } from './localization';
 import { openDatabase } from './openDatabase';
 import { printer } from './printer';
+import { deleteExportFiles } from './shareFile';
 import { sharing } from './sharing';
 import { tokenStore } from './tokenStore';
 
 export function createDeviceServices(): DeviceServices {
+  deleteExportFiles();
   return {
     openDatabase,
     createUuid: randomUUID,

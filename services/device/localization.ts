@@ -3,6 +3,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import type { Localization } from './DeviceServices';
 
 export const localization: Localization = {
-  getLanguageCodes: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
+  // Before Android 15, `languageCode` is the legacy "in" for Indonesian; the tag has "id".
+  getLanguageCodes: () => getLocales().map(({ languageTag }) => languageTag.replace(/-.*/, '')),
   getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
 };

@@ -6,18 +6,17 @@ import { StyleSheet } from 'react-native';
 
 import { FormDateField } from '@/app/forms/FormDateField';
 import { FormSegmentField } from '@/app/forms/FormSegmentField';
+import { SubmitBar } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useSaveItems } from '@/app/hooks/useSaveItems';
 import { SymptomChips } from '@/app/screens/box/SymptomChips';
 import { UnavailableScreen } from '@/app/screens/box/UnavailableScreen';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
-import { ActionBar } from '@/components/ActionBar';
-import { ActionButton } from '@/components/ActionButton';
 import { FormTextField } from '@/components/FormTextField';
 import { InlineNotice } from '@/components/InlineNotice';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SectionHeader } from '@/components/SectionHeader';
-import { SCREEN_PADDING, spacing } from '@/components/theme';
+import { spacing } from '@/components/theme';
 import { useFarm } from '@/context/FarmProvider';
 import { useServices } from '@/context/ServicesProvider';
 import { useFormatter } from '@/context/useFormatter';
@@ -63,17 +62,11 @@ function IssueForm({ box: { id: boxId, code }, crabId }: IssueFormProps) {
     },
   });
 
-  const footer = (
-    <ActionBar>
-      <ActionButton label={t('issues.form.submit')} onPress={submit} />
-    </ActionBar>
-  );
-
   return (
     <StackScreenFrame
       title={t('issues.form.title')}
       subtitle={t('box.record.subtitle', { code })}
-      footer={footer}
+      footer={<SubmitBar label={t('issues.form.submit')} form={{ formik, formError, submit }} />}
     >
       <ScrollBody>
         <FormikProvider value={formik}>
@@ -105,12 +98,10 @@ function IssueForm({ box: { id: boxId, code }, crabId }: IssueFormProps) {
           <TreatmentFields />
         </FormikProvider>
       </ScrollBody>
-      {!!formError && <InlineNotice tone="danger" message={formError} style={styles.error} />}
     </StackScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
   section: { marginTop: spacing.sm },
-  error: { marginHorizontal: SCREEN_PADDING, marginVertical: spacing.sm },
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormDateField } from '@/app/forms/FormDateField';
+import { SubmitBar } from '@/app/forms/SubmitBar';
 import { EmptyBoxPicker } from '@/app/screens/box/EmptyBoxPicker';
 import { getNumberKeyboard } from '@/app/screens/water/getNumberKeyboard';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
@@ -11,7 +12,6 @@ import { ActionButton } from '@/components/ActionButton';
 import { DateTimeField } from '@/components/DateTimeField';
 import { FieldFrame } from '@/components/FieldFrame';
 import { FormTextField } from '@/components/FormTextField';
-import { InlineNotice } from '@/components/InlineNotice';
 import { ListRow } from '@/components/ListRow';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SelectField } from '@/components/SelectField';
@@ -59,20 +59,14 @@ export function ItemCorrectionScreen({ route }: ScreenProps<'ItemCorrection'>) {
   }
 
   const footer = (
-    <ActionBar>
-      <ActionButton
-        label={t('sync.saveCorrection')}
-        isLoading={formik.isSubmitting}
-        onPress={submit}
-      />
-    </ActionBar>
+    <SubmitBar label={t('sync.saveCorrection')} form={{ formik, formError, submit }} />
   );
   return (
     <StackScreenFrame title={t('sync.correctionTitle')} banner={null} footer={footer}>
       <ScrollBody>
         <RejectedItemCard item={item} reason={describeRejection(item)} />
         <FormikProvider value={formik}>
-          {original.targetBoxId && (
+          {!!original.targetBoxId && (
             <FieldFrame label={t('sync.box')} error={errors.targetBoxId}>
               <ListRow
                 variant="card"
@@ -82,7 +76,7 @@ export function ItemCorrectionScreen({ route }: ScreenProps<'ItemCorrection'>) {
               />
             </FieldFrame>
           )}
-          {original.statusId && (
+          {!!original.statusId && (
             <SelectField
               label={t('sync.status')}
               options={listActive(statuses).map(({ id, name }) => ({ value: id, label: name }))}
@@ -98,7 +92,7 @@ export function ItemCorrectionScreen({ route }: ScreenProps<'ItemCorrection'>) {
               keyboardType={getNumberKeyboard(valueField.rules.min < 0)}
             />
           )}
-          {original.date && <FormDateField name="date" label={t('sync.date')} />}
+          {!!original.date && <FormDateField name="date" label={t('sync.date')} />}
           <DateTimeField
             label={t('sync.time')}
             mode="datetime"
@@ -109,7 +103,6 @@ export function ItemCorrectionScreen({ route }: ScreenProps<'ItemCorrection'>) {
             onChange={(at) => setFieldValue('at', at.toISOString())}
           />
         </FormikProvider>
-        {formError && <InlineNotice tone="danger" message={formError} />}
       </ScrollBody>
     </StackScreenFrame>
   );
