@@ -167,7 +167,7 @@ export class Phone {
   private readonly openSocket: OpenSocket = (url, protocols, listeners) => {
     if (!this.isOnline) throw new Error('phone is offline');
     const closeSocket = openNodeSocket(url, protocols, {
-      ...listeners,
+      onClose: () => disconnect(),
       onMessage: (text) => {
         this.announcedRevision = JSON.parse(text).revision;
         listeners.onMessage(text);
