@@ -63,7 +63,8 @@ export function CameraPanel({ onScan, onError, onTypeCode, children }: Props) {
             onPress={() => setIsTorchOn(!isTorchOn)}
           />
           <Slider
-            aria-label={t('scanner.zoom')}
+            // The slider is a native view, which ignores `aria-label`.
+            accessibilityLabel={t('scanner.zoom')}
             aria-valuenow={zoom}
             maximumValue={MAX_ZOOM}
             onValueChange={setZoom}
