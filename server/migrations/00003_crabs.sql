@@ -152,5 +152,14 @@ CREATE INDEX timeline_entries_transfer_idx ON timeline_entries (transfer_box_id,
 CREATE INDEX timeline_entries_feed_idx ON timeline_entries (farm_id, at)
     INCLUDE (crab_id, value_decigrams) WHERE type = 'feeding' AND value_decigrams IS NOT NULL;
 
+-- The sum of each crab's feeding entries in each UTC month, so that a report need not read them all.
+CREATE TABLE monthly_feed (
+    farm_id   uuid NOT NULL REFERENCES farms ON DELETE CASCADE,
+    month     date NOT NULL,
+    crab_id   uuid NOT NULL,
+    decigrams bigint NOT NULL,
+    PRIMARY KEY (farm_id, month, crab_id)
+) WITH (fillfactor = 70);
+
 -- +goose Down
-DROP TABLE timeline_entries, issues, crabs, symptoms, crab_statuses, boxes, box_rows;
+DROP TABLE monthly_feed, timeline_entries, issues, crabs, symptoms, crab_statuses, boxes, box_rows;

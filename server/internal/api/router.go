@@ -11,6 +11,8 @@ import (
 	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 	"github.com/gin-gonic/gin/binding"
+	"github.com/oapi-codegen/runtime"
+	"github.com/segmentio/encoding/json"
 
 	"brackish/server/internal/api/gen"
 	"brackish/server/internal/auth"
@@ -40,10 +42,19 @@ type handler struct {
 	clock     domain.Clock
 }
 
-// Gin keeps both settings in package variables.
+// Gin and the generated code keep these settings in package variables.
 func init() {
 	gin.SetMode(gin.ReleaseMode)
 	binding.JSON = validatingBinding{}
+	runtime.SetJSONCodec(replyCodec{})
+}
+
+// replyCodec encodes replies with a library that is several times faster than encoding/json on the
+// many times in a snapshot. Requests are still decoded by encoding/json.
+type replyCodec struct{ runtime.StdJSONCodec }
+
+func (replyCodec) Marshal(value any) ([]byte, error) {
+	return json.Marshal(value)
 }
 
 // NewRouter returns the HTTP handler of the whole API.

@@ -88,7 +88,7 @@ func loadReferencedRecords(tx *farmTx, references domain.CrabReferences) (record
 
 // findCrabsWithSuccessors returns the crabs with ids, and the current crab of each transferred one.
 func findCrabsWithSuccessors(tx *farmTx, ids []uuid.UUID) ([]domain.Crab, error) {
-	crabs, err := findByIDs[domain.Crab](tx, ids, "SELECT * FROM crabs WHERE farm_id = ? AND id = ANY(?)")
+	crabs, err := findCrabs(tx, ids, "id = ANY(?)")
 	if err != nil {
 		return nil, err
 	}
@@ -98,18 +98,32 @@ func findCrabsWithSuccessors(tx *farmTx, ids []uuid.UUID) ([]domain.Crab, error)
 			lineageIDs = append(lineageIDs, crab.LineageID)
 		}
 	}
-	successors, err := findByIDs[domain.Crab](tx, lineageIDs,
-		"SELECT * FROM crabs WHERE farm_id = ? AND lineage_id = ANY(?) AND state <> 'transferred'")
+	successors, err := findCrabs(tx, lineageIDs, "lineage_id = ANY(?) AND state <> 'transferred'")
 	return append(crabs, successors...), err
 }
 
+// findCrabs returns the farm's crabs that match condition, whose parameter is ids.
+func findCrabs(tx *farmTx, ids []uuid.UUID, condition string) ([]domain.Crab, error) {
+	if len(ids) == 0 {
+		return nil, nil
+	}
+	query := tx.Raw("SELECT "+crabColumns+" FROM crabs WHERE farm_id = ? AND "+condition, tx.FarmID, toIDArray(ids))
+	return scanRecords(query, func(crab *domain.Crab) []any {
+		return []any{
+			&crab.ID, &crab.LineageID, &crab.PreviousCrabID, &crab.BoxID, &crab.State, &crab.StatusID, &crab.StatusAt,
+			&crab.StockedAt, &crab.EndedAt, &crab.Sex, &crab.Lot, &crab.StockedWeightDecigrams, &crab.WeightDecigrams, &crab.WeighedAt,
+			&crab.IsReweighed, &crab.RemovalWeightDecigrams, &crab.LastFedAt, &crab.LastCheckedAt, &crab.Grade, &crab.Cause,
+		}
+	})
+}
+
+const crabColumns = `id, lineage_id, previous_crab_id, box_id, state, status_id, status_at,
+	stocked_at, ended_at, sex, lot, stocked_weight_decigrams, weight_decigrams, weighed_at,
+	is_reweighed, removal_weight_decigrams, last_fed_at, last_checked_at, grade, cause`
+
 const upsertCrabsSQL = `
-	INSERT INTO crabs (farm_id, id, lineage_id, previous_crab_id, box_id, state, status_id, status_at,
-		stocked_at, ended_at, sex, lot, stocked_weight_decigrams, weight_decigrams, weighed_at,
-		is_reweighed, removal_weight_decigrams, last_fed_at, last_checked_at, grade, cause)
-	SELECT ?, id, lineage_id, previous_crab_id, box_id, state, status_id, status_at,
-		stocked_at, ended_at, sex, lot, stocked_weight_decigrams, weight_decigrams, weighed_at,
-		is_reweighed, removal_weight_decigrams, last_fed_at, last_checked_at, grade, cause
+	INSERT INTO crabs (farm_id, ` + crabColumns + `)
+	SELECT ?, ` + crabColumns + `
 	FROM json_populate_recordset(NULL::crabs, ?)
 	ON CONFLICT (farm_id, id) DO UPDATE SET
 		state = excluded.state, ended_at = excluded.ended_at,
@@ -129,10 +143,18 @@ const upsertIssuesSQL = `
 		resolved_at = excluded.resolved_at, state_changed_at = excluded.state_changed_at,
 		treatment_count = excluded.treatment_count`
 
-// Rows take their arrival_index in the order of the array.
+// Rows take their arrival_index in the order of the array. Entries are never updated, so adding
+// each feeding once keeps monthly_feed exact.
 const insertEntriesSQL = `
-	INSERT INTO timeline_entries (farm_id, by_user_id, id, type, at, box_id, crab_id, lineage_id,
-		status_id, issue_id, transfer_box_id, value_decigrams, crab_state, text, detail)
-	SELECT ?, ?, id, type, at, box_id, crab_id, lineage_id,
-		status_id, issue_id, transfer_box_id, value_decigrams, crab_state, text, detail
-	FROM json_populate_recordset(NULL::timeline_entries, ?)`
+	WITH entry AS (
+		INSERT INTO timeline_entries (farm_id, by_user_id, id, type, at, box_id, crab_id, lineage_id,
+			status_id, issue_id, transfer_box_id, value_decigrams, crab_state, text, detail)
+		SELECT ?, ?, id, type, at, box_id, crab_id, lineage_id,
+			status_id, issue_id, transfer_box_id, value_decigrams, crab_state, text, detail
+		FROM json_populate_recordset(NULL::timeline_entries, ?)
+		RETURNING farm_id, type, at, crab_id, value_decigrams
+	)
+	INSERT INTO monthly_feed (farm_id, month, crab_id, decigrams)
+	SELECT farm_id, date_trunc('month', at) AS month, crab_id, sum(value_decigrams) FROM entry
+	WHERE type = 'feeding' AND value_decigrams IS NOT NULL GROUP BY farm_id, month, crab_id
+	ON CONFLICT (farm_id, month, crab_id) DO UPDATE SET decigrams = monthly_feed.decigrams + excluded.decigrams`

@@ -10,13 +10,28 @@ import (
 	"brackish/server/internal/domain"
 )
 
+// monthly_feed holds UTC months. The farm's months start and end some hours earlier or later, so
+// the entries between the two boundaries are added or subtracted. A reversed range is empty.
+const selectFeedSQL = `
+	SELECT crab_id, decigrams FROM monthly_feed WHERE farm_id = @farm AND month >= @firstDate AND month < @endDate
+	UNION ALL
+	SELECT crab_id, sign * decigrams
+	FROM (VALUES
+		(1, CAST(@startAt AS timestamptz), CAST(@firstDate AS timestamptz)), (-1, @firstDate, @startAt),
+		(1, @endDate, @endAt), (-1, @endAt, @endDate)
+	) AS edge (sign, start_at, end_at)
+	CROSS JOIN LATERAL (
+		SELECT crab_id, sum(value_decigrams) AS decigrams FROM timeline_entries
+		WHERE farm_id = @farm AND type = 'feeding' AND value_decigrams IS NOT NULL AND at >= start_at AND at < end_at
+		GROUP BY crab_id
+	) AS entry`
+
 // A transferred crab has several records: only the first is a stocking, and only the last can be
 // a harvest or a death. The result has one line for each row and one, without row_id, for each lot.
 const selectProductionSQL = `
 	WITH feed AS (
-		SELECT crab_id, sum(value_decigrams) AS decigrams FROM timeline_entries
-		WHERE farm_id = @farm AND type = 'feeding' AND value_decigrams IS NOT NULL AND at >= @startAt AND at < @endAt
-		GROUP BY crab_id
+		SELECT crab_id, sum(decigrams)::bigint AS decigrams FROM (` + selectFeedSQL + `) AS part
+		GROUP BY crab_id HAVING sum(decigrams) > 0
 	), event AS (
 		SELECT box_id, lot, 'stocked' AS kind, NULL::bigint AS decigrams, NULL::integer AS day_count, NULL::integer AS gain
 		FROM crabs

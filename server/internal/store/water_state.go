@@ -25,9 +25,8 @@ func loadWaterSettings(db *gorm.DB, farmID uuid.UUID) (settings domain.WaterSett
 }
 
 func listLatestReadings(db *gorm.DB, farmID uuid.UUID) ([]domain.LatestReading, error) {
-	var readings []domain.Reading
-	err := db.Raw(`
-		SELECT reading.id, system.id AS system_id, parameter.id AS parameter_id, reading.at, reading.value_thousandths
+	query := db.Raw(`
+		SELECT reading.id, system.id, parameter.id, reading.at, reading.value_thousandths
 		FROM water_systems AS system
 		JOIN water_parameters AS parameter ON parameter.farm_id = system.farm_id AND parameter.archived_at IS NULL
 		CROSS JOIN LATERAL (
@@ -37,7 +36,10 @@ func listLatestReadings(db *gorm.DB, farmID uuid.UUID) ([]domain.LatestReading, 
 		) AS reading
 		WHERE system.farm_id = ? AND system.archived_at IS NULL
 		ORDER BY system.creation_index, parameter.creation_index, reading.at DESC, reading.arrival_index DESC`,
-		1+domain.EarlierReadingCount, farmID).Scan(&readings).Error
+		1+domain.EarlierReadingCount, farmID)
+	readings, err := scanRecords(query, func(reading *domain.Reading) []any {
+		return []any{&reading.ID, &reading.SystemID, &reading.ParameterID, &reading.At, &reading.ValueThousandths}
+	})
 
 	var latest []domain.LatestReading
 	for _, reading := range readings {
