@@ -48,3 +48,13 @@ it('recovers from a render error with the queue intact', async () => {
 
   expect(await screen.findByText('Offline · 1 pending item')).toBeOnTheScreen();
 });
+
+it("follows the phone's first supported language on returning to the foreground", async () => {
+  const languageCodes = ['en'];
+  const { device } = await renderSignedOutApp({ device: createStubDevice({ languageCodes }) });
+
+  languageCodes.unshift('th', 'vi');
+  act(() => device.emitForeground());
+
+  expect(await screen.findByRole('button', { name: 'Đăng nhập' })).toBeOnTheScreen();
+});

@@ -1,3 +1,4 @@
+import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import type { Language } from '@/types/api';
@@ -15,10 +16,16 @@ export function usePreferences() {
 export function useLanguage(): Language {
   const { device } = useServices();
   const { language } = usePreferences();
-  if (language !== 'system') return language;
+  // Android keeps the app running when the phone's language changes.
+  const phoneLanguage = useSyncExternalStore(device.lifecycle.subscribeToForeground, () =>
+    selectLanguage(device.localization.getLanguageCodes()),
+  );
+  return language === 'system' ? phoneLanguage : language;
+}
 
-  const [phoneLanguage = 'en'] = device.localization
-    .getLanguageCodes()
-    .flatMap((code) => LANGUAGES.filter((supported) => supported === code));
-  return phoneLanguage;
+function selectLanguage(languageCodes: string[]): Language {
+  const [language = 'en'] = languageCodes.flatMap((code) =>
+    LANGUAGES.filter((supported) => supported === code),
+  );
+  return language;
 }

@@ -96,7 +96,7 @@ export const box: Translations['box'] = {
     occupied: '{{code}} sudah terisi. Angkat atau pindahkan dulu kepitingnya.',
   },
   removal: {
-    title: 'Angkat kepiting dari {{code}}',
+    title: 'Angkat dari {{code}}',
     reason: 'Alasan',
     grade: 'Mutu',
     cause: 'Penyebab',

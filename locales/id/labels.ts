@@ -24,7 +24,7 @@ export const labels: Translations['labels'] = {
   previousPage: 'Halaman sebelumnya',
   nextPage: 'Halaman berikutnya',
   print: 'Cetak',
-  shareImage: 'Kirim gambar',
+  shareImage: 'Kirim foto',
   sharePdf: 'Kirim PDF',
   progress: 'Menyiapkan label {{doneCount}}/{{labelCount}}',
   ownerOnlyTitle: 'Label dicetak oleh pemilik tambak',

@@ -30,8 +30,8 @@ export const today: Translations['today'] = {
     detail_other: '{{count}} pengecualian belum disimpan · {{time}}',
   },
   boxAlerts: {
-    status_change_one: '{{status}}: {{count}} ekor sudah waktunya',
-    status_change_other: '{{status}}: {{count}} ekor sudah waktunya',
+    status_change_one: '{{status}}: {{count}} ekor tiba waktunya',
+    status_change_other: '{{status}}: {{count}} ekor tiba waktunya',
     last_check_one: '{{status}}: {{count}} ekor perlu dicek',
     last_check_other: '{{status}}: {{count}} ekor perlu dicek',
     notAlive_one: '{{status}}: {{count}} ekor perlu diangkat',

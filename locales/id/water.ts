@@ -10,7 +10,7 @@ export const water: Translations['water'] = {
   range: '{{low}}–{{high}}',
   signedRange: '{{low}} sampai {{high}}',
   target: 'Target {{limits}}',
-  wholeFarm: 'Seluruh tambak',
+  wholeFarm: 'Semua',
   system: 'Sistem air',
   addReading: 'Catat hasil ukur',
   checkFields: 'Belum disimpan. Periksa kolom yang ditandai.',
