@@ -10,9 +10,7 @@ import { isAbsentFromRevision } from './queueItems';
  * snapshot already holds is harmless, which happens when the reply to its request was lost.
  */
 export function applyPendingItems(state: FarmState, queue: QueueItem[]): FarmState {
-  const items = queue.filter(
-    (item) => item.farmId === state.farm.id && isAbsentFromRevision(item, state.revision),
-  );
+  const items = listAbsentItems(state, queue);
   if (items.length === 0) return state;
 
   const boxesById = new Map(state.boxesById);
@@ -25,4 +23,11 @@ export function applyPendingItems(state: FarmState, queue: QueueItem[]): FarmSta
     }
   }
   return { ...state, boxesById, latestReadings };
+}
+
+/** Lists the queue's items that belong to the farm and that `state` may lack. */
+export function listAbsentItems(state: FarmState, queue: QueueItem[]): QueueItem[] {
+  return queue.filter(
+    (item) => item.farmId === state.farm.id && isAbsentFromRevision(item, state.revision),
+  );
 }

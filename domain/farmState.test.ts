@@ -33,3 +33,23 @@ it("forgets a deleted box's label", () => {
 
   expect(actual.layout.boxIdByQrToken.has(buildBox('A-002').qrToken)).toBe(false);
 });
+
+it('keeps the rows when only a crab changes', () => {
+  const delta = buildDelta({
+    boxes: [buildBox('A-002', buildCrab())],
+    rows: state.rows.map((row) => ({ ...row })),
+  });
+
+  const actual = mergeDelta(state, delta);
+
+  expect(actual.rows).toBe(state.rows);
+});
+
+it('keeps the state when a delta changes nothing', () => {
+  const actual = mergeDelta(
+    state,
+    buildDelta({ revision: state.revision, boxes: [], rows: state.rows }),
+  );
+
+  expect(actual).toBe(state);
+});

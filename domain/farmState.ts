@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
 import type { Box, CrabStatus, Snapshot } from '@/types/api';
 import type { FarmDetails, FarmState, LayoutIndex } from '@/types/farm';
 
@@ -14,11 +16,14 @@ export function buildFarmState(details: FarmDetails, boxes: Box[]): FarmState {
   return { ...details, boxesById, layout: buildLayoutIndex(boxes) };
 }
 
-/** Applies a delta. Boxes that it does not list keep their object identity. */
+/** Applies a delta. Whatever it does not change keeps its object identity, `state` included. */
 export function mergeDelta(state: FarmState, delta: Snapshot): FarmState {
-  const details = extractFarmDetails(delta);
+  return replaceEqualDeep(state, { ...extractFarmDetails(delta), ...mergeBoxes(state, delta) });
+}
+
+function mergeBoxes(state: FarmState, delta: Snapshot): Pick<FarmState, 'boxesById' | 'layout'> {
   if (delta.boxes.length === 0 && delta.deletedBoxIds.length === 0) {
-    return { ...details, boxesById: state.boxesById, layout: state.layout };
+    return { boxesById: state.boxesById, layout: state.layout };
   }
 
   const boxesById = new Map(state.boxesById);
@@ -32,7 +37,7 @@ export function mergeDelta(state: FarmState, delta: Snapshot): FarmState {
       return previous?.rowId !== box.rowId || previous.position !== box.position;
     });
   const layout = hasLayoutChanged ? buildLayoutIndex([...boxesById.values()]) : state.layout;
-  return { ...details, boxesById, layout };
+  return { boxesById, layout };
 }
 
 /** Lists the boxes of a row in order of position. */
@@ -54,22 +59,37 @@ export function findInitialStatus(statuses: CrabStatus[]): CrabStatus | undefine
   return listActive(statuses)[0];
 }
 
-export function countStockedBoxes(state: FarmState): number {
-  let stockedCount = 0;
-  for (const box of state.boxesById.values()) {
-    if (box.crab) stockedCount += 1;
+const stockedCountsByBoxes = new WeakMap<FarmState['boxesById'], number>();
+
+/** Counts once for each change of the boxes, since every mounted tab shows the count. */
+export function countStockedBoxes({ boxesById }: FarmState): number {
+  let stockedCount = stockedCountsByBoxes.get(boxesById);
+  if (stockedCount === undefined) {
+    stockedCount = 0;
+    for (const box of boxesById.values()) {
+      if (box.crab) stockedCount += 1;
+    }
+    stockedCountsByBoxes.set(boxesById, stockedCount);
   }
   return stockedCount;
 }
 
 function buildLayoutIndex(boxes: Box[]): LayoutIndex {
-  const boxIdsByRowId = new Map<string, string[]>();
+  const boxesByRowId = new Map<string, Box[]>();
   const boxIdByQrToken = new Map<string, string>();
-  for (const box of [...boxes].sort((left, right) => left.position - right.position)) {
-    const rowBoxIds = boxIdsByRowId.get(box.rowId) ?? [];
-    rowBoxIds.push(box.id);
-    boxIdsByRowId.set(box.rowId, rowBoxIds);
+  for (const box of boxes) {
+    const rowBoxes = boxesByRowId.get(box.rowId) ?? [];
+    rowBoxes.push(box);
+    boxesByRowId.set(box.rowId, rowBoxes);
     boxIdByQrToken.set(box.qrToken, box.id);
+  }
+  const boxIdsByRowId = new Map<string, string[]>();
+  for (const [rowId, rowBoxes] of boxesByRowId) {
+    rowBoxes.sort((left, right) => left.position - right.position);
+    boxIdsByRowId.set(
+      rowId,
+      rowBoxes.map((box) => box.id),
+    );
   }
   return { boxIdsByRowId, boxIdByQrToken };
 }

@@ -32,6 +32,15 @@ export function isAtOrAfter(time: string, otherTime: string | undefined): boolea
   return otherTime === undefined || Date.parse(time) >= Date.parse(otherTime);
 }
 
+/**
+ * Returns a test of whether a UTC time is at or after `startMs`, a whole second. It compares text,
+ * which over all of a farm's crabs is many times faster than parsing each time.
+ */
+export function createSincePredicate(startMs: number) {
+  const startText = new Date(startMs).toISOString().slice(0, 'YYYY-MM-DDTHH:mm:ss'.length);
+  return (utcTime: string | undefined) => utcTime !== undefined && utcTime >= startText;
+}
+
 /** A comparator that sorts by `at`, newest first. */
 export function compareNewestFirst(left: { at: string }, right: { at: string }): number {
   return Date.parse(right.at) - Date.parse(left.at);

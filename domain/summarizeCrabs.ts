@@ -1,8 +1,7 @@
 import type { Box, Crab, CrabStatus, Row } from '@/types/api';
 import type { FarmState } from '@/types/farm';
 
-import { getDayStartMs, MINUTE_MS } from './farmTime';
-import { isFedSince } from './feeding';
+import { createSincePredicate, getDayStartMs, MINUTE_MS } from './farmTime';
 
 export type RowSummary = { row: Row; liveCount: number; fedCount: number; issueCount: number };
 
@@ -28,7 +27,7 @@ export type FarmCrabSummary = {
 
 /** Reads every box once. The result depends on the day, but not on the time of day. */
 export function summarizeCrabs(state: FarmState, today: string): FarmCrabSummary {
-  const dayStartMs = getDayStartMs(today, state.farm.timezone);
+  const isToday = createSincePredicate(getDayStartMs(today, state.farm.timezone));
   const rowsById = new Map<string, RowSummary>(
     state.rows.map((row) => [row.id, { row, liveCount: 0, fedCount: 0, issueCount: 0 }]),
   );
@@ -51,8 +50,8 @@ export function summarizeCrabs(state: FarmState, today: string): FarmCrabSummary
       continue;
     }
     row.liveCount += 1;
-    if (isFedSince(crab, dayStartMs)) row.fedCount += 1;
-    if (getLastCheckMs(crab) >= dayStartMs) counts.checkedCount += 1;
+    if (isToday(crab.lastFedAt)) row.fedCount += 1;
+    if (isToday(crab.lastCheckedAt)) counts.checkedCount += 1;
     if (group.status.timeLimitMinutes) {
       group.boxes.push({ box, timeMs: getDeadlineMs(crab, group.status) });
     }

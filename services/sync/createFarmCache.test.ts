@@ -152,3 +152,14 @@ it('repeats a failed refresh in a pass that has nothing to send', async () => {
 
   expect(getState(session).revision).toBe(9);
 });
+
+it('updates the visible state only at the save and the delta of an item', async () => {
+  const { session } = await startStockedPhone();
+  const listener = jest.fn();
+  session.farmStore.subscribe(listener);
+
+  await session.saveItems([draftReading(8)]);
+  await session.syncNow();
+
+  expect(listener).toHaveBeenCalledTimes(2);
+});

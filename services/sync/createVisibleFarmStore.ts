@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
-import { applyPendingItems } from '@/domain/applyPendingItems';
+import { applyPendingItems, listAbsentItems } from '@/domain/applyPendingItems';
 import type { FarmState } from '@/types/farm';
 
 import type { FarmCache } from './createFarmCache';
@@ -9,10 +10,16 @@ import type { SyncQueue } from './createSyncQueue';
 /** Holds what the screens show: the cached farm with the queue's items applied. */
 export function createVisibleFarmStore(cache: FarmCache, queue: SyncQueue) {
   const store = createStore<{ state?: FarmState }>(() => ({}));
+  let appliedInputs: unknown[] = [];
 
   function updateState() {
     const { state } = cache.store.getState();
-    store.setState({ state: state && applyPendingItems(state, queue.store.getState().items) });
+    const items = state ? listAbsentItems(state, queue.store.getState().items) : [];
+    // An acknowledgement changes no payload, and a new state costs several passes over all boxes.
+    const inputs = [state, ...items.map((item) => item.payload)];
+    if (shallow(inputs, appliedInputs)) return;
+    appliedInputs = inputs;
+    store.setState({ state: state && applyPendingItems(state, items) });
   }
 
   cache.store.subscribe(updateState);

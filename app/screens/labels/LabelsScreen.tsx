@@ -76,7 +76,8 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>) {
 function resolveScope(state: FarmState, scope: StackParams['Labels']) {
   const rows = state.rows.filter((row) => state.layout.boxIdsByRowId.has(row.id));
   const chosenIds = new Set(scope?.boxIds);
-  const chosenBoxes = listFarmBoxes(state).filter((box) => chosenIds.has(box.id));
+  const chosenBoxes =
+    chosenIds.size > 0 ? listFarmBoxes(state).filter((box) => chosenIds.has(box.id)) : [];
   if (chosenBoxes.length > 0) return { rows, rowId: undefined, boxes: chosenBoxes };
 
   const rowId = (findById(rows, scope?.rowId) ?? rows[0])?.id;
