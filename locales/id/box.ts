@@ -41,8 +41,8 @@ export const box: Translations['box'] = {
   actions: {
     feeding: 'Pakan',
     moult_check: 'Molting',
-    weighing: 'Timbang',
-    note: 'Catatan',
+    weighing: 'Berat',
+    note: 'Catat',
     issue: 'Masalah',
     changeStatus: 'Ubah status',
     removeCrab: 'Angkat',

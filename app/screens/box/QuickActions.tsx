@@ -46,7 +46,7 @@ function QuickAction({ icon, label, onPress }: QuickActionProps) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   action: {
     flexGrow: 1,
     minWidth: 50,
