@@ -34,3 +34,14 @@ func TestProductionFeedFollowsTheMonthOfAnyTimezone(t *testing.T) {
 		})
 	}
 }
+
+func TestProductionOmitsARowThatWasFedOnlyAfterTheMonth(t *testing.T) {
+	t.Parallel()
+	f := newCrabFixture(t)
+	f.Owner.Patch(f.BuildPath(""), testutil.Object{"timezone": "Asia/Ho_Chi_Minh"}).RequireSuccess()
+	f.RecordItem("/activities", testutil.Object{"crabId": f.crabID, "type": "feeding", "value": 5, "at": "2026-04-30T17:00:00Z"})
+
+	report := testutil.Decode[gen.ProductionReport](f.Owner.Get(f.BuildPath("/production?period=month&date=2026-04-01")))
+
+	assert.Empty(t, report.Rows)
+}

@@ -13,7 +13,8 @@ import (
 // monthly_feed holds UTC months. The farm's months start and end some hours earlier or later, so
 // the entries between the two boundaries are added or subtracted. A reversed range is empty.
 const selectFeedSQL = `
-	SELECT crab_id, decigrams FROM monthly_feed WHERE farm_id = @farm AND month >= @firstDate AND month < @endDate
+	SELECT crab_id, sum(decigrams)::bigint AS decigrams FROM monthly_feed
+	WHERE farm_id = @farm AND month >= @firstDate AND month < @endDate GROUP BY crab_id
 	UNION ALL
 	SELECT crab_id, sign * decigrams
 	FROM (VALUES
@@ -28,11 +29,9 @@ const selectFeedSQL = `
 
 // A transferred crab has several records: only the first is a stocking, and only the last can be
 // a harvest or a death. The result has one line for each row and one, without row_id, for each lot.
+// HAVING drops a group whose only feed lies outside the period and has been subtracted again.
 const selectProductionSQL = `
-	WITH feed AS (
-		SELECT crab_id, sum(decigrams)::bigint AS decigrams FROM (` + selectFeedSQL + `) AS part
-		GROUP BY crab_id HAVING sum(decigrams) > 0
-	), event AS (
+	WITH feed AS (` + selectFeedSQL + `), event AS (
 		SELECT box_id, lot, 'stocked' AS kind, NULL::bigint AS decigrams, NULL::integer AS day_count, NULL::integer AS gain
 		FROM crabs
 		WHERE farm_id = @farm AND previous_crab_id IS NULL AND stocked_at >= @firstDate AND stocked_at < @endDate
@@ -56,6 +55,7 @@ const selectProductionSQL = `
 			count(gain) FILTER (WHERE kind = 'harvested') AS gain_count
 		FROM event JOIN boxes ON boxes.farm_id = @farm AND boxes.id = event.box_id
 		GROUP BY GROUPING SETS (row_id, event.lot)
+		HAVING bool_or(kind <> 'fed') OR sum(decigrams) > 0
 	)
 	SELECT total.*, coalesce(box_rows.name, '') AS row_name
 	FROM total LEFT JOIN box_rows ON box_rows.farm_id = @farm AND box_rows.id = total.row_id
