@@ -33,7 +33,6 @@ type ActionButtonProps = {
   isCompact?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 };
 
 export function ActionButton({
@@ -46,7 +45,6 @@ export function ActionButton({
   isCompact = false,
   'aria-label': ariaLabel = label,
   style,
-  testID,
 }: ActionButtonProps) {
   const colors = useColors();
   const tokens = variantTokens[variant];
@@ -58,7 +56,7 @@ export function ActionButton({
     <Button
       aria-label={ariaLabel}
       aria-busy={isLoading}
-      testID={testID}
+
       onPress={() => onPress()}
       loading={isLoading}
       loadingProps={{ color: colors[tokens.label], 'aria-hidden': true }}

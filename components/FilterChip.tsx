@@ -1,6 +1,5 @@
 import { makeStyles } from '@rneui/themed';
 
-import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { ColorDot } from './ColorDot';
 import { PressTarget } from './PressTarget';
@@ -10,32 +9,22 @@ type FilterChipProps = {
   label: string;
   isSelected: boolean;
   onPress: () => void;
-  count?: number | string;
+  count?: number;
   dotColor?: string;
-  icon?: IconName;
-  role?: 'radio' | 'checkbox';
 };
 
-export function FilterChip({
-  label,
-  isSelected,
-  onPress,
-  count,
-  dotColor,
-  icon,
-  role = 'radio',
-}: FilterChipProps) {
+export function FilterChip({ label, isSelected, onPress, count, dotColor }: FilterChipProps) {
   const styles = useStyles();
   const contentColor = isSelected ? 'onBrand' : 'textSecondary';
   return (
     <PressTarget
-      role={role}
+      role="radio"
       aria-checked={isSelected}
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected]}
     >
       {!!dotColor && <ColorDot color={dotColor} />}
-      {icon && <AppIcon name={icon} size={18} color={contentColor} />}
+
       <AppText variant="label" color={contentColor} style={styles.label}>
         {count === undefined ? label : `${label} ${count}`}
       </AppText>

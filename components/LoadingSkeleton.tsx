@@ -1,6 +1,6 @@
 import { makeStyles, Skeleton } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { radius, spacing } from './theme';
 
@@ -8,24 +8,17 @@ type LoadingSkeletonProps = {
   rowCount?: number;
   columnCount?: number;
   rowHeight?: number;
-  style?: StyleProp<ViewStyle>;
 };
 
 export function LoadingSkeleton({
   rowCount = 5,
   columnCount = 1,
   rowHeight = 60,
-  style,
 }: LoadingSkeletonProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={[styles.rows, style]}
-    >
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.rows}>
       {Array.from({ length: rowCount }, (_, rowIndex) => (
         <View key={rowIndex} aria-hidden style={styles.row}>
           {Array.from({ length: columnCount }, (_, columnIndex) => (

@@ -13,7 +13,7 @@ type OutlinedCardProps = PropsWithChildren<{
   /** Fills the card with a tint of `borderColor`. */
   isTinted?: boolean;
   onPress?: () => void;
-  disabled?: boolean;
+
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -23,7 +23,7 @@ export function OutlinedCard({
   borderColor,
   isTinted,
   onPress,
-  disabled,
+
   'aria-label': ariaLabel,
   style,
   ...viewProps
@@ -44,7 +44,7 @@ export function OutlinedCard({
     <PressTarget
       {...viewProps}
       aria-label={ariaLabel}
-      disabled={disabled}
+
       onPress={() => onPress()}
       style={cardStyle}
     />

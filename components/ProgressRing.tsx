@@ -2,9 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from './AppText';
-import { useColors, useToneColors, type Tone } from './theme';
+import { useColors, useToneColors } from './theme';
 import { toPercent } from './toPercent';
 
+const RING_SIZE = 60;
 const STROKE_WIDTH = 6;
 
 type ProgressRingProps = {
@@ -12,15 +13,13 @@ type ProgressRingProps = {
   fraction: number;
   /** The accessible name; it is not displayed. */
   label: string;
-  size?: number;
-  tone?: Tone;
 };
 
-export function ProgressRing({ fraction, label, size = 60, tone = 'success' }: ProgressRingProps) {
+export function ProgressRing({ fraction, label }: ProgressRingProps) {
   const colors = useColors();
-  const { vivid } = useToneColors(tone);
+  const { vivid } = useToneColors('success');
   const percent = toPercent(fraction);
-  const center = size / 2;
+  const center = RING_SIZE / 2;
   const circle = {
     cx: center,
     cy: center,
@@ -38,9 +37,9 @@ export function ProgressRing({ fraction, label, size = 60, tone = 'success' }: P
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.ring, { width: size, height: size }]}
+      style={[styles.ring, { width: RING_SIZE, height: RING_SIZE }]}
     >
-      <Svg width={size} height={size} style={styles.drawing}>
+      <Svg width={RING_SIZE} height={RING_SIZE} style={styles.drawing}>
         <Circle {...circle} stroke={colors.emptyBox} />
         {percent > 0 && (
           <Circle

@@ -12,7 +12,6 @@ type SegmentedControlProps<Value extends string> = {
   options: readonly SelectOption<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
-  disabled?: boolean;
 };
 
 export function SegmentedControl<Value extends string>({
@@ -20,7 +19,6 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
-  disabled,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
@@ -32,7 +30,7 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            disabled={disabled}
+
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >

@@ -10,11 +10,10 @@ type SwitchFieldProps = {
   description?: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 };
 
 /** The whole row toggles, because the platform's switch is below the minimum touch size. */
-export function SwitchField({ label, description, value, onChange, disabled }: SwitchFieldProps) {
+export function SwitchField({ label, description, value, onChange }: SwitchFieldProps) {
   const styles = useStyles();
   return (
     <PressTarget
@@ -22,7 +21,7 @@ export function SwitchField({ label, description, value, onChange, disabled }: S
       aria-label={label}
       aria-checked={value}
       accessibilityHint={description}
-      disabled={disabled}
+
       onPress={() => onChange(!value)}
       style={styles.row}
     >

@@ -2,7 +2,7 @@ import { StorageError } from '@/domain/StorageError';
 import { ApiError, type ApiErrorCode } from '@/services/api/ApiError';
 import type { FieldError } from '@/types/api';
 
-export type Failure = { code: ApiErrorCode | 'storage' | 'unknown'; fields: FieldError[] };
+type Failure = { code: ApiErrorCode | 'storage' | 'unknown'; fields: FieldError[] };
 
 /** Reduces anything that a service throws to the codes that screens translate. */
 export function classifyFailure(error: unknown): Failure {

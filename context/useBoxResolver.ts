@@ -3,8 +3,8 @@ import type { Box } from '@/types/api';
 
 import { useSession } from './SessionProvider';
 
-export type ScanFailure = 'notBoxCode' | 'noAccess' | 'otherFarm' | 'deletedBox' | 'notSynced';
-export type ScanResult = { box: Box; hasSwitchedFarm: boolean } | { failure: ScanFailure };
+type ScanFailure = 'notBoxCode' | 'noAccess' | 'otherFarm' | 'deletedBox' | 'notSynced';
+type ScanResult = { box: Box; hasSwitchedFarm: boolean } | { failure: ScanFailure };
 
 /**
  * Returns a function that finds the box of a scanned label. A box in the open farm takes no

@@ -6,6 +6,7 @@ import {
   buildQueueItem,
   buildState,
 } from '@/test/helpers/builders';
+import type { Item, ItemKind, QueueItem } from '@/types/queue';
 
 import { applyPendingItems } from './applyPendingItems';
 
@@ -26,17 +27,15 @@ const state = buildState({
   ],
 });
 
-function buildItem(kind, payload, fields = {}) {
-  return {
-    ...buildQueueItem({ kind, boxId: 'A-001', payload: { id: 'item', at: AT, ...payload } }),
-    ...fields,
-  };
+function buildItem(kind: ItemKind, payloadFields: object, fields = {}): QueueItem {
+  const payload = { id: 'item', at: AT, ...payloadFields };
+  return { ...buildQueueItem({ kind, boxId: 'A-001', payload } as Item), ...fields };
 }
 
-const buildSickItem = (fields) =>
+const buildSickItem = (fields = {}) =>
   buildItem('statusEvent', { crabId: 'crab', statusId: 'sick' }, fields);
-const getCrab = (items, boxId = 'A-001') =>
-  applyPendingItems(state, items).boxesById.get(boxId).crab;
+const getCrab = (items: QueueItem[], boxId = 'A-001') =>
+  applyPendingItems(state, items).boxesById.get(boxId)?.crab;
 
 it('keeps the status with the latest time, whatever the order', () => {
   const moulting = buildItem('statusEvent', {
@@ -45,13 +44,13 @@ it('keeps the status with the latest time, whatever the order', () => {
     at: EARLIER_AT,
   });
 
-  expect(getCrab([buildSickItem(), moulting]).statusId).toBe('sick');
+  expect(getCrab([buildSickItem(), moulting])?.statusId).toBe('sick');
 });
 
 it("does not apply an item to the box's next crab", () => {
   const item = buildItem('statusEvent', { crabId: 'previous-crab', statusId: 'sick' });
 
-  expect(getCrab([item]).statusId).toBe('healthy');
+  expect(getCrab([item])?.statusId).toBe('healthy');
 });
 
 it.each([
@@ -63,7 +62,7 @@ it.each([
 });
 
 it('applies an acknowledged item until a snapshot holds it', () => {
-  expect(getCrab([buildSickItem({ acknowledgedRevision: 6 })]).statusId).toBe('sick');
+  expect(getCrab([buildSickItem({ acknowledgedRevision: 6 })])?.statusId).toBe('sick');
 });
 
 it('keeps the identity of unchanged boxes', () => {
@@ -83,7 +82,7 @@ it('gives a stocked crab the first active status', () => {
 });
 
 it('does not stock an occupied box', () => {
-  expect(getCrab([buildItem('stocking', { boxId: 'A-001' })]).id).toBe('crab');
+  expect(getCrab([buildItem('stocking', { boxId: 'A-001' })])?.id).toBe('crab');
 });
 
 it('moves a transferred crab with its open issues', () => {
@@ -100,19 +99,19 @@ it('moves a transferred crab with its open issues', () => {
 });
 
 it('keeps the weight with the latest time', () => {
-  const weighing = { crabId: 'crab', type: 'weighing' };
+  const weighing = { crabId: 'crab', type: 'weighing' } as const;
   const items = [
     buildItem('activity', { ...weighing, value: 210 }),
     buildItem('activity', { ...weighing, value: 190, at: EARLIER_AT }),
   ];
 
-  expect(getCrab(items).weightG).toBe(210);
+  expect(getCrab(items)?.weightG).toBe(210);
 });
 
 it('removes a resolved issue from the crab', () => {
   const item = buildItem('issueStateChange', { issueId: 'issue', state: 'resolved' });
 
-  expect(getCrab([item]).openIssues).toEqual([]);
+  expect(getCrab([item])?.openIssues).toEqual([]);
 });
 
 it('makes a newer reading the latest', () => {

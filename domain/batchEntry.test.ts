@@ -6,6 +6,8 @@ import {
   buildSnapshot,
   buildState,
 } from '@/test/helpers/builders';
+import type { Box } from '@/types/api';
+import type { ItemDraft } from '@/types/queue';
 
 import { applyException, buildBatchDrafts, findNextRow, listBatchEntries } from './batchEntry';
 
@@ -13,6 +15,7 @@ const TODAY = '2026-01-06';
 const DAY_START_MS = Date.parse(TODAY);
 const MARKED_AT = '2026-01-06T07:00:00.000Z';
 const FED_AT = '2026-01-06T06:00:00.000Z';
+const TARGET = { rowId: 'A', activityType: 'feeding' } as const;
 
 const statuses = buildSnapshot().statuses.map((status) => ({
   ...status,
@@ -20,16 +23,16 @@ const statuses = buildSnapshot().statuses.map((status) => ({
   archived: status.id === 'moulting',
 }));
 
-function buildDrafts(boxes, fields = {}) {
-  const batch = { rowId: 'A', activityType: 'feeding', exceptionsByCrabId: {}, ...fields };
+function buildDrafts(boxes: Box[], fields = {}) {
+  const batch = { ...TARGET, exceptionsByCrabId: {}, repeatsFeeding: false, ...fields };
   const entries = listBatchEntries(buildState({ boxes, statuses }), batch, DAY_START_MS);
   const options = { feedAmountG: 10, notEatingSymptom: 'Not eating', today: TODAY };
   return buildBatchDrafts(entries, { ...options, activityType: batch.activityType });
 }
 
 const buildCrabBox = (fields = {}) => buildBox('A-001', buildCrab({ id: 'crab', ...fields }));
-const markStatus = (statusId) => ({ kind: 'status', statusId, markedAt: MARKED_AT });
-const listKinds = (drafts) => drafts.map(({ kind }) => kind);
+const markStatus = (statusId: string) => ({ kind: 'status', statusId, markedAt: MARKED_AT });
+const listKinds = (drafts: ItemDraft[]) => drafts.map(({ kind }) => kind);
 
 it('gives each crab its own activity and an empty box none', () => {
   const actual = buildDrafts([buildCrabBox(), buildBox('A-002')]);
@@ -99,7 +102,10 @@ it('applies an exception to its crab after a transfer', () => {
 });
 
 it('clears an exception that was marked before a transfer', () => {
-  const choices = { exceptionsByCrabId: { before: { kind: 'skip' } }, repeatsFeeding: false };
+  const choices = {
+    exceptionsByCrabId: { before: { kind: 'skip' } },
+    repeatsFeeding: false,
+  } as const;
 
   const actual = applyException(choices, buildCrab({ previousCrabId: 'before' }), undefined);
 
@@ -126,7 +132,6 @@ it('offers the next row that has an unfed crab', () => {
     buildBox('C-001', buildCrab({ lastFedAt: FED_AT })),
     buildBox('D-001', buildCrab()),
   ];
-  const target = { rowId: 'A', activityType: 'feeding' };
 
-  expect(findNextRow(buildState({ boxes }), target, DAY_START_MS)?.name).toBe('D');
+  expect(findNextRow(buildState({ boxes }), TARGET, DAY_START_MS)?.name).toBe('D');
 });

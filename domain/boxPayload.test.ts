@@ -27,7 +27,11 @@ it.each([
 });
 
 it('accepts a damaged payload only if it is still a whole label', () => {
-  const damage = [fc.nat(PAYLOAD.length), fc.nat(3), fc.string({ unit: 'binary', maxLength: 3 })];
+  const damage = [
+    fc.nat(PAYLOAD.length),
+    fc.nat(3),
+    fc.string({ unit: 'binary', maxLength: 3 }),
+  ] as const;
   const property = fc.property(...damage, (index, deletedCount, inserted) => {
     const text = PAYLOAD.slice(0, index) + inserted + PAYLOAD.slice(index + deletedCount);
     const parsed = parseBoxPayload(text);

@@ -1,4 +1,4 @@
-export type BoxPayload = { farmId: string; qrToken: string };
+type BoxPayload = { farmId: string; qrToken: string };
 
 const PAYLOAD_PATTERN = /^crabbox:([0-9a-fA-F-]{36}):([\w-]{16})$/;
 

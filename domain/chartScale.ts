@@ -1,6 +1,6 @@
 import type { BandLimits } from './classifyReading';
 
-export type ValueRange = { min: number; max: number };
+type ValueRange = { min: number; max: number };
 
 const PADDING_FRACTION = 0.12;
 const FLAT_RANGE_PADDING = 1;

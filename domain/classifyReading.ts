@@ -7,7 +7,7 @@ export type BandLimits = Pick<
   'targetLow' | 'targetHigh' | 'warningLow' | 'warningHigh'
 >;
 
-export type Deviation = 'low' | 'high';
+type Deviation = 'low' | 'high';
 
 /** A higher number is a worse band. */
 export const BAND_SEVERITY: Record<Band, number> = {

@@ -33,7 +33,7 @@ const UNIT_RULES: Record<InputType, UnitRule[]> = {
   ],
 };
 
-export type AmmoniaEstimate =
+type AmmoniaEstimate =
   | { kind: 'estimate'; value: number; inputs: ReadingState[] }
   | { kind: 'missingReadings'; parameters: WaterParameter[] }
   | { kind: 'unknownUnit'; parameter: WaterParameter };

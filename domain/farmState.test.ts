@@ -5,12 +5,16 @@ import {
   buildSnapshot,
   buildState,
 } from '@/test/helpers/builders';
+import type { Snapshot } from '@/types/api';
+import type { FarmState } from '@/types/farm';
 
 import { listRowBoxes, mergeDelta } from './farmState';
 
 const state = buildState({ boxes: buildRowBoxes('A', 3).reverse() });
-const buildDelta = (fields) => buildSnapshot({ isFull: false, revision: 2, ...fields });
-const listCodes = (farmState, rowId) => listRowBoxes(farmState, rowId).map(({ code }) => code);
+const buildDelta = (fields: Partial<Snapshot>) =>
+  buildSnapshot({ isFull: false, revision: 2, ...fields });
+const listCodes = (farmState: FarmState, rowId: string) =>
+  listRowBoxes(farmState, rowId).map(({ code }) => code);
 
 it("lists a row's boxes by position", () => {
   expect(listCodes(state, 'A')).toEqual(['A-001', 'A-002', 'A-003']);

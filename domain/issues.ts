@@ -8,7 +8,7 @@ import { isPending } from './queueItems';
 /** In rising order. */
 export const SEVERITIES: Severity[] = ['low', 'medium', 'high'];
 
-export type BoxIssue = { box: Box; issue: OpenIssue };
+type BoxIssue = { box: Box; issue: OpenIssue };
 
 export type MergedTreatment = Treatment & { isPending?: boolean };
 

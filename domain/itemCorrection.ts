@@ -1,7 +1,7 @@
 import type { Item } from '@/types/queue';
 
 /** The values of an item that the server can refuse. Each kind has only some of them. */
-export type Correction = {
+type Correction = {
   at: string;
   targetBoxId?: string;
   statusId?: string;

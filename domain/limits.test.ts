@@ -34,7 +34,8 @@ const constraintByLimit = {
 };
 
 it.each(Object.entries(LIMITS))('%s equals its constraint in openapi.yaml', (name, actual) => {
-  const [schema, property, keyword] = constraintByLimit[name].split('.');
+  const [schema = '', property = '', keyword = ''] =
+    constraintByLimit[name as keyof typeof LIMITS].split('.');
 
   expect(actual).toBe(schemas[schema].properties[property][keyword]);
 });

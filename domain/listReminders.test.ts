@@ -9,9 +9,9 @@ const status = buildSnapshot().statuses.find(({ id }) => id === 'soft');
 function listTriggers(deadlines: number[]) {
   const boxes = buildRowBoxes('A', deadlines.length).map((box, index) => ({
     box,
-    timeMs: deadlines[index] * MINUTE_MS,
+    timeMs: deadlines[index]! * MINUTE_MS,
   }));
-  return listReminders([{ status, boxes }], new Date(0)).map(({ triggerMs, boxCodes }) => [
+  return listReminders([{ status: status!, boxes }], new Date(0)).map(({ triggerMs, boxCodes }) => [
     triggerMs / MINUTE_MS,
     ...boxCodes,
   ]);

@@ -7,7 +7,7 @@ import { toFarmDate } from './farmTime';
 import { mergeIssue, type IssueSources, type MergedIssue } from './issues';
 import { mergeTimeline, type MergedEntry } from './timeline';
 
-export type MergedCrabRecord = { crab: CrabSummary; weights: WeightPoint[]; issues: MergedIssue[] };
+type MergedCrabRecord = { crab: CrabSummary; weights: WeightPoint[]; issues: MergedIssue[] };
 
 /** Combines the server's record, the snapshot and the queue; any one of them is enough. */
 export function mergeCrabRecord(

@@ -41,7 +41,7 @@ it('reads any number of thousandths exactly, with either separator', () => {
     (thousandths, separator) => {
       const text = (thousandths / 1000).toFixed(3).replace('.', separator);
 
-      expect(Math.round(parseDecimal(text, 3).value * 1000)).toBe(thousandths);
+      expect(parseDecimal(text, 3)).toEqual({ kind: 'value', value: thousandths / 1000 });
     },
   );
 
@@ -53,7 +53,7 @@ it('accepts no text whose digits differ from the value', () => {
   const property = fc.property(fc.string({ unit, maxLength: 9 }), (text) => {
     const parsed = parseDecimal(text, 3);
     if (parsed.kind !== 'value') return;
-    const stripToDigits = (value) => value.replace(/[ .,+-]/g, '').replace(/^0+|0+$/g, '');
+    const stripToDigits = (value: string) => value.replace(/[ .,+-]/g, '').replace(/^0+|0+$/g, '');
 
     expect(stripToDigits(String(parsed.value))).toBe(stripToDigits(text));
   });

@@ -1,4 +1,4 @@
-export type ParsedDecimal =
+type ParsedDecimal =
   { kind: 'value'; value: number } | { kind: 'blank' | 'invalid' | 'tooManyDecimals' };
 
 const DECIMAL_PATTERN = /^([+-]?\d*)(?:[.,](\d*))?$/;

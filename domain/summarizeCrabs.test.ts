@@ -36,7 +36,7 @@ it.each([
 
   const [group] = summarizeCrabs(buildState({ boxes }), TODAY).deadlineGroups;
 
-  expect(new Date(group.boxes[0].timeMs).toISOString()).toBe(expected);
+  expect(group?.boxes[0]?.timeMs).toBe(Date.parse(expected));
 });
 
 it('continues with an unfed row before one with a skipped crab', () => {

@@ -5,7 +5,7 @@ import type { Language } from '@/types/api';
 
 const STORAGE_KEY = 'preferences';
 
-export type Preferences = { theme: 'system' | 'light' | 'dark'; language: 'system' | Language };
+type Preferences = { theme: 'system' | 'light' | 'dark'; language: 'system' | Language };
 
 /** Choices that belong to the phone, whoever is signed in. */
 export function createPreferences(values: ValueStore) {

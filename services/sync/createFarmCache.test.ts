@@ -1,17 +1,22 @@
 import { isPending } from '@/domain/queueItems';
+import type { Session } from '@/services/session/createSession';
 import { FakeApiError } from '@/test/fakeApi/createFakeTransport';
 import { buildBox, buildCrab, FARM_ID } from '@/test/helpers/builders';
 import { draftReading, startStockedPhone } from '@/test/helpers/drafts';
 import { getSession } from '@/test/helpers/startPhone';
 import { waitUntil } from '@/test/helpers/waitUntil';
+import type { StubDevice } from '@/test/stubs/createStubDevice';
+import type { Box } from '@/types/api';
 
-const getState = (session) => session.farmStore.getState().state;
+const getState = (session: Session) => session.farmStore.getState().state;
 
-async function countChangedRows(device) {
-  const [{ count }] = await (
-    await device.openDatabase()
-  ).getAllAsync('SELECT total_changes() AS count', []);
-  return count;
+async function countChangedRows(device: StubDevice): Promise<number> {
+  const connection = await device.openDatabase();
+  const [row] = await connection.getAllAsync<{ count: number }>(
+    'SELECT total_changes() AS count',
+    [],
+  );
+  return row!.count;
 }
 
 it('opens the last farm after a restart without a connection', async () => {
@@ -20,16 +25,16 @@ it('opens the last farm after a restart without a connection', async () => {
 
   const session = getSession(await phone.restart());
 
-  expect([...getState(session).boxesById.keys()].sort()).toEqual(['A-001', 'A-002']);
+  expect([...getState(session)!.boxesById.keys()].sort()).toEqual(['A-001', 'A-002']);
 });
 
 it("shows another phone's change when the WebSocket announces it", async () => {
   const { api, session } = await startStockedPhone();
 
   api.updateSnapshot({ boxes: [buildBox('A-002', buildCrab({ id: 'crab-2' }))] });
-  await waitUntil(session.farmStore, ({ state }) => state.revision === 2);
+  await waitUntil(session.farmStore, ({ state }) => state?.revision === 2);
 
-  expect(getState(session).boxesById.get('A-002').crab.id).toBe('crab-2');
+  expect(getState(session)!.boxesById.get('A-002')?.crab?.id).toBe('crab-2');
 });
 
 it('removes a deleted box from the stored cache', async () => {
@@ -40,15 +45,15 @@ it('removes a deleted box from the stored cache', async () => {
 
   const session = getSession(await phone.restart());
 
-  expect([...getState(session).boxesById.keys()]).toEqual(['A-001']);
+  expect([...getState(session)!.boxesById.keys()]).toEqual(['A-001']);
 });
 
 it('writes only the changed box of a delta', async () => {
   const { api, device, session } = await startStockedPhone();
-  const countDeltaRows = async (boxes) => {
+  const countDeltaRows = async (boxes: Box[]) => {
     const initialCount = await countChangedRows(device);
     const revision = api.updateSnapshot({ boxes });
-    await waitUntil(session.farmStore, ({ state }) => state.revision === revision);
+    await waitUntil(session.farmStore, ({ state }) => state?.revision === revision);
     return (await countChangedRows(device)) - initialCount;
   };
 
@@ -64,7 +69,7 @@ it('keeps the cache when a Wi-Fi login page answers', async () => {
 
   await session.syncNow();
 
-  expect(getState(session).boxesById.size).toBe(2);
+  expect(getState(session)!.boxesById.size).toBe(2);
   expect(session.connectionStore.getState().isOffline).toBe(true);
 });
 
@@ -95,7 +100,7 @@ describe("after the server's database is restored from a backup", () => {
     api.updateSnapshot(restoredFields);
     await session.syncNow();
 
-    expect([...getState(session).boxesById.keys()]).toEqual(['A-002']);
+    expect([...getState(session)!.boxesById.keys()]).toEqual(['A-002']);
   });
 
   it('keeps pending items', async () => {
@@ -128,7 +133,7 @@ it('shows every box of a rejoined farm whose delta arrived after it was left', a
   const { api, session } = await startStockedPhone();
   const snapshot = api.getSnapshot();
   api.handle('get', '/farms/{farmId}/snapshot', async ({ query }) => {
-    if (query.sinceRevision === undefined) return snapshot;
+    if (query?.sinceRevision === undefined) return snapshot;
     await session.forgetFarm(FARM_ID);
     return { ...snapshot, isFull: false, boxes: [] };
   });
@@ -136,7 +141,7 @@ it('shows every box of a rejoined farm whose delta arrived after it was left', a
 
   await session.openFarm(FARM_ID);
 
-  expect([...getState(session).boxesById.keys()].sort()).toEqual(['A-001', 'A-002']);
+  expect([...getState(session)!.boxesById.keys()].sort()).toEqual(['A-001', 'A-002']);
 });
 
 it('repeats a failed refresh in a pass that has nothing to send', async () => {
@@ -150,7 +155,7 @@ it('repeats a failed refresh in a pass that has nothing to send', async () => {
   await session.syncNow();
   await waitUntil(session.syncStore, ({ error }) => error === undefined);
 
-  expect(getState(session).revision).toBe(9);
+  expect(getState(session)!.revision).toBe(9);
 });
 
 it('updates the visible state only at the save and the delta of an item', async () => {

@@ -6,7 +6,8 @@ import {
 } from 'axios';
 
 import type { Method, Reply, RequestOf, Route } from '@/services/api/routes';
-import type { ErrorCode, FieldError } from '@/types/api';
+import type { ErrorCode, FieldError, FieldErrorCode, paths } from '@/types/api';
+import type { Item } from '@/types/queue';
 
 const STATUS_BY_CODE: Record<ErrorCode, number> = {
   invalid_request: 400,
@@ -31,6 +32,11 @@ export class FakeApiError extends Error {
   ) {
     super(`fake API error ${code}`);
   }
+}
+
+/** Returns the 422 that names `item` as the cause. */
+export function buildItemError(item: Item, field: string, code: FieldErrorCode): FakeApiError {
+  return new FakeApiError('validation_failed', [{ itemId: item.payload.id, field, code }]);
 }
 
 /** `lost_reply` runs the handler and then drops the connection. `login_page` answers 200 HTML. */
@@ -118,7 +124,7 @@ export function createFakeTransport(authorize: (request: FakeRequest) => void) {
   return {
     adapter,
     requests,
-    listRequests: (route: Route<Method>) => requests.filter((request) => request.route === route),
+    listRequests: (route: keyof paths) => requests.filter((request) => request.route === route),
 
     /** Adds or replaces the handler of an operation. */
     handle<M extends Method, Path extends Route<M>>(
@@ -133,12 +139,12 @@ export function createFakeTransport(authorize: (request: FakeRequest) => void) {
     },
 
     /** Fails the next `count` requests to `route`. */
-    fail(route: Route<Method>, fault: Fault, count = 1) {
+    fail(route: keyof paths, fault: Fault, count = 1) {
       faultsByRoute.set(route, { fault, remainingCount: count });
     },
 
     /** Holds requests to `route` until the returned function is called. */
-    delay(route: Route<Method>): () => void {
+    delay(route: keyof paths): () => void {
       let release = () => {};
       delaysByRoute.set(route, new Promise((resolve) => (release = resolve)));
       return release;

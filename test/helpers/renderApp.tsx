@@ -1,10 +1,12 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { notifyManager } from '@tanstack/react-query';
+import { CommonActions } from '@react-navigation/native';
 
 import { App } from '@/app/App';
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { createFakeApi } from '@/test/fakeApi/createFakeApi';
 import { createStubDevice } from '@/test/stubs/createStubDevice';
+import type { StackParams } from '@/types/navigation';
 
 import {
   createTestServices,
@@ -57,6 +59,9 @@ export async function renderSignedOutApp({
 }
 
 /** Opens a screen directly, for a test that is not about the way to it. */
-export async function navigateTo(...route: Parameters<typeof navigationRef.navigate>) {
-  await act(async () => navigationRef.navigate(...route));
+export async function navigateTo<Name extends keyof StackParams>(
+  name: Name,
+  params?: StackParams[Name],
+) {
+  await act(async () => navigationRef.dispatch(CommonActions.navigate(name, params)));
 }

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { DAY_MS } from '@/domain/farmTime';
+import type { Session } from '@/services/session/createSession';
 import { buildBox, buildCrab, buildRowBoxes, buildSnapshot } from '@/test/helpers/builders';
 import { pressButton } from '@/test/helpers/controls';
 import { navigateTo, renderApp } from '@/test/helpers/renderApp';
@@ -10,8 +11,8 @@ import { stopServices } from '@/test/helpers/startPhone';
 const boxes = [...buildRowBoxes('A', 3, () => buildCrab()), buildBox('B-001', buildCrab())];
 const snapshot = buildSnapshot({ boxes });
 
-const findButton = (name) => screen.findByRole('button', { name });
-const listQueuedItems = (session) =>
+const findButton = (name: string) => screen.findByRole('button', { name });
+const listQueuedItems = (session: Session) =>
   session.queueStore.getState().items.map(({ kind, boxId }) => `${kind} ${boxId}`);
 
 async function openFeeding(options = {}) {
@@ -21,7 +22,7 @@ async function openFeeding(options = {}) {
   return app;
 }
 
-async function markException(code, name) {
+async function markException(code: string, name: string) {
   await pressButton(`${code}, Healthy`);
   await pressButton(name);
   await screen.findByText(/^1 (skipped|dead)$/);

@@ -8,7 +8,7 @@ import {
   buildSnapshot,
   EARLIER_TIME,
 } from '@/test/helpers/builders';
-import { pressButton, typeText } from '@/test/helpers/interactions';
+import { fillField, pressButton } from '@/test/helpers/controls';
 import { navigateTo, renderApp } from '@/test/helpers/renderApp';
 import type { Snapshot, TimelineEntry } from '@/types/api';
 
@@ -105,7 +105,7 @@ describe('activity sheet', () => {
   it('saves one feeding for three taps on Save', async () => {
     const { api, session } = await openBox('A-001');
     await pressButton('Feed');
-    await typeText('Amount of feed', '10');
+    await fillField('Amount of feed', '10');
     const saveButton = screen.getByRole('button', { name: 'Save' });
 
     await act(async () => {
@@ -122,7 +122,7 @@ describe('activity sheet', () => {
   it('prefills the last feed amount', async () => {
     await openBox('A-001');
     await pressButton('Feed');
-    await typeText('Amount of feed', '7,5');
+    await fillField('Amount of feed', '7,5');
     await pressButton('Save');
     await screen.findByText('Feeding saved for A-001');
 
@@ -139,7 +139,7 @@ describe('activity sheet', () => {
        BEGIN SELECT RAISE(FAIL, 'database or disk is full'); END`,
     );
     await pressButton('Weigh');
-    await typeText('Weight', '220');
+    await fillField('Weight', '220');
 
     await pressButton('Save');
 
@@ -153,7 +153,7 @@ describe('stocking sheet', () => {
   it('refuses and keeps the input when another phone stocks the box', async () => {
     const { api } = await openBox('A-002');
     await pressButton('Stock a crab');
-    await typeText('Weight', '180');
+    await fillField('Weight', '180');
 
     await act(async () => api.updateSnapshot({ boxes: [buildBox('A-002', buildCrab())] }));
 
@@ -167,7 +167,7 @@ describe('removal sheet', () => {
   it('ignores an invalid harvest weight once Death is chosen', async () => {
     await openBox('A-001');
     await pressButton('Remove crab');
-    await typeText('Weight', 'heavy');
+    await fillField('Weight', 'heavy');
     await pressButton('Record harvest');
     await screen.findByText('Enter a number');
 
@@ -182,7 +182,7 @@ describe('timeline', () => {
   it('shows a crab that is only in the queue as pending, with no error', async () => {
     await openBox('A-002', { isOnline: false });
     await pressButton('Stock a crab');
-    await typeText('Weight', '180');
+    await fillField('Weight', '180');
 
     await pressButton('Stock crab');
 

@@ -12,18 +12,19 @@ import {
 } from '@/test/helpers/builders';
 import { navigateTo, renderApp } from '@/test/helpers/renderApp';
 import { createStubDevice } from '@/test/stubs/createStubDevice';
+import type { Box } from '@/types/api';
 
-const getPastTime = (minutes) => new Date(Date.now() - minutes * MINUTE_MS).toISOString();
+const getPastTime = (minutes: number) => new Date(Date.now() - minutes * MINUTE_MS).toISOString();
 
-const buildSoftBox = (code, ageMinutes) =>
+const buildSoftBox = (code: string, ageMinutes: number) =>
   buildBox(code, buildCrab({ statusId: 'soft', statusAt: getPastTime(ageMinutes) }));
 
-const buildFarm = (boxes) =>
+const buildFarm = (boxes: Box[]) =>
   buildSnapshot({ boxes, latestReadings: [buildLatestReading({ at: getPastTime(5) })] });
 
 const openToday = () => navigateTo('Tabs', { screen: 'Today' });
 
-async function renderWithReminders(boxes) {
+async function renderWithReminders(boxes: Box[]) {
   const device = createStubDevice();
   device.notifications.permission.state = 'granted';
   const app = await renderApp({ snapshot: buildFarm(boxes), device });
@@ -84,15 +85,15 @@ describe('reminders', () => {
       device.emitForeground();
     });
 
-    const expected = Date.parse(box.crab.statusAt) + 105 * MINUTE_MS - HOUR_MS;
-    await waitFor(() => expect(notifications.scheduled[0].triggerAt.getTime()).toBe(expected));
+    const expected = Date.parse(box.crab!.statusAt) + 105 * MINUTE_MS - HOUR_MS;
+    await waitFor(() => expect(notifications.scheduled[0]?.triggerAt.getTime()).toBe(expected));
   });
 
   it('does not reschedule for a change that moves no deadline', async () => {
     const box = buildSoftBox('A-001', 10);
     const { notifications, session } = await renderWithReminders([box]);
     const replaceScheduled = jest.spyOn(notifications, 'replaceScheduled');
-    const payload = { crabId: box.crab.id, type: 'feeding' };
+    const payload = { crabId: box.crab!.id, type: 'feeding' } as const;
 
     await act(async () => {
       await session.saveItems([{ kind: 'activity', boxId: box.id, payload }]);
@@ -105,9 +106,9 @@ describe('reminders', () => {
   it('opens the boxes on a tap', async () => {
     const { notifications } = await renderWithReminders([buildSoftBox('A-001', 90)]);
 
-    await act(async () => notifications.emitTap(notifications.scheduled[0].id));
+    await act(async () => notifications.emitTap(notifications.scheduled[0]!.id));
 
-    expect(navigationRef.getCurrentRoute().name).toBe('AlertBoxes');
+    expect(navigationRef.getCurrentRoute()?.name).toBe('AlertBoxes');
     expect(await screen.findByText('Soft shell: 1 crab due')).toBeOnTheScreen();
   });
 

@@ -34,9 +34,7 @@ describe('as the owner', () => {
   it('keeps the typed name when the server refuses it', async () => {
     const api = await openPhForm();
     api.handle('put', PARAMETER_ROUTE, () => {
-      throw new FakeApiError('validation_failed', [
-        { field: 'name', code: 'duplicate_name', message: 'name is in use' },
-      ]);
+      throw new FakeApiError('validation_failed', [{ field: 'name', code: 'duplicate_name' }]);
     });
 
     await fillField('Name', 'Salinity');
