@@ -21,7 +21,9 @@ func loadAllBoxes(db *gorm.DB, farmID uuid.UUID, snapshot *domain.Snapshot) erro
 	if err := loadActiveCrabs(db, gorm.Expr("farm_id = ?", farmID), snapshot); err != nil {
 		return err
 	}
-	return loadOpenIssues(db, farmID, snapshot)
+	// A crab that has left keeps its issues open. A list of every active lineage would be slower.
+	isActive := gorm.Expr("(SELECT bool_or(state = 'active') FROM crabs WHERE lineage_id = issues.lineage_id)")
+	return loadOpenIssues(db, gorm.Expr("farm_id = ? AND ?", farmID, isActive), snapshot)
 }
 
 func loadChangedBoxes(db *gorm.DB, farmID uuid.UUID, sinceRevision int64, snapshot *domain.Snapshot) error {
@@ -36,7 +38,11 @@ func loadChangedBoxes(db *gorm.DB, farmID uuid.UUID, sinceRevision int64, snapsh
 	if err := loadActiveCrabs(db, gorm.Expr("farm_id = ? AND box_id = ANY(?)", farmID, toIDArray(boxIDs)), snapshot); err != nil {
 		return err
 	}
-	return loadOpenIssues(db, farmID, snapshot)
+	lineageIDs := make([]uuid.UUID, len(snapshot.Crabs))
+	for index, crab := range snapshot.Crabs {
+		lineageIDs[index] = crab.LineageID
+	}
+	return loadOpenIssues(db, gorm.Expr("farm_id = ? AND lineage_id = ANY(?)", farmID, toIDArray(lineageIDs)), snapshot)
 }
 
 func loadBoxes(db *gorm.DB, filter clause.Expr, snapshot *domain.Snapshot) (err error) {
@@ -62,14 +68,8 @@ func loadActiveCrabs(db *gorm.DB, filter clause.Expr, snapshot *domain.Snapshot)
 	return err
 }
 
-// loadOpenIssues loads the open issues of snapshot.Crabs.
-func loadOpenIssues(db *gorm.DB, farmID uuid.UUID, snapshot *domain.Snapshot) error {
-	lineageIDs := make([]uuid.UUID, len(snapshot.Crabs))
-	for index, crab := range snapshot.Crabs {
-		lineageIDs[index] = crab.LineageID
-	}
-	return db.Raw("SELECT * FROM issues WHERE farm_id = ? AND lineage_id = ANY(?) AND resolved_at IS NULL ORDER BY opened_at, id",
-		farmID, toIDArray(lineageIDs)).Scan(&snapshot.OpenIssues).Error
+func loadOpenIssues(db *gorm.DB, filter clause.Expr, snapshot *domain.Snapshot) error {
+	return db.Raw("SELECT * FROM issues WHERE ? AND resolved_at IS NULL ORDER BY opened_at, id", filter).Scan(&snapshot.OpenIssues).Error
 }
 
 // sortBoxes orders boxes by row and position. An ORDER BY would delay the query's first row.
@@ -101,6 +101,10 @@ func scanRecords[T any](query *gorm.DB, listFields func(*T) []any) ([]T, error) 
 	for rows.Next() {
 		if err := rows.Scan(fields...); err != nil {
 			return nil, err
+		}
+		if len(records) == cap(records) {
+			// append grows a large slice by only a quarter, and so copies each record several times.
+			records = slices.Grow(records, len(records))
 		}
 		records = append(records, record)
 	}
