@@ -138,3 +138,25 @@ it('shows the preceding value when the latest reading is voided', () => {
 
   expect(applyPendingItems(state, [item]).latestReadings).toMatchObject([{ value: 7.9 }]);
 });
+
+describe('a void of an earlier reading', () => {
+  const voidedReading = {
+    systemId: 'main',
+    parameterId: 'ph',
+    value: 7.9,
+    at: '2026-01-31T10:00:00.000Z',
+  };
+  const earlierVoid = buildItem('readingVoid', { readingId: 'earlier' }, { voidedReading });
+
+  it('removes it from the trend', () => {
+    const actual = applyPendingItems(state, [earlierVoid]).latestReadings;
+
+    expect(actual).toMatchObject([{ value: 8, earlierReadings: [] }]);
+  });
+
+  it('removes it after it has replaced a voided latest reading', () => {
+    const items = [buildItem('readingVoid', { readingId: 'latest' }), earlierVoid];
+
+    expect(applyPendingItems(state, items).latestReadings).toEqual([]);
+  });
+});

@@ -1,4 +1,4 @@
-import type { LatestReading, ReadingItem } from '@/types/api';
+import type { LatestReading, ReadingItem, TrendPoint } from '@/types/api';
 import type { Item } from '@/types/queue';
 
 import { isAtOrAfter } from './farmTime';
@@ -11,7 +11,7 @@ export function applyReadingItem(
 ): LatestReading[] {
   return item.kind === 'reading'
     ? addReading(latestReadings, item.payload)
-    : removeReading(latestReadings, item.payload.readingId);
+    : removeReading(latestReadings, item);
 }
 
 function addReading(latestReadings: LatestReading[], reading: ReadingItem): LatestReading[] {
@@ -37,11 +37,25 @@ function addReading(latestReadings: LatestReading[], reading: ReadingItem): Late
   ];
 }
 
-/** The preceding value takes over. Its id stays unknown until the next snapshot. */
-function removeReading(latestReadings: LatestReading[], readingId: string): LatestReading[] {
+/** The preceding value replaces a voided latest one. Its id is unknown until the next snapshot. */
+function removeReading(
+  latestReadings: LatestReading[],
+  { payload, voidedReading }: Extract<Item, { kind: 'readingVoid' }>,
+): LatestReading[] {
   return latestReadings.flatMap((latest) => {
-    if (latest.id !== readingId) return latest;
-    const [previous, ...earlierReadings] = latest.earlierReadings;
-    return previous ? { ...latest, ...previous, id: '', earlierReadings } : [];
+    const isVoided = ({ at, value }: TrendPoint) =>
+      voidedReading?.systemId === latest.systemId &&
+      voidedReading.parameterId === latest.parameterId &&
+      voidedReading.value === value &&
+      Date.parse(voidedReading.at) === Date.parse(at);
+
+    if (latest.id ? latest.id === payload.readingId : isVoided(latest)) {
+      const [previous, ...earlierReadings] = latest.earlierReadings;
+      return previous ? { ...latest, ...previous, id: '', earlierReadings } : [];
+    }
+    return {
+      ...latest,
+      earlierReadings: latest.earlierReadings.filter((point) => !isVoided(point)),
+    };
   });
 }

@@ -13,7 +13,7 @@ export function toFarmDate(instant: Date | string | number, timeZone: string): s
 /** Returns the first instant of the `YYYY-MM-DD` day in `timeZone`. */
 export function getDayStartMs(date: string, timeZone: string): number {
   const midnightMs = fromZonedTime(`${date}T00:00`, timeZone).getTime();
-  // Where daylight saving time skips midnight, the conversion lands in the previous day.
+  // Where daylight saving time skips midnight, the conversion returns an instant of the previous day.
   return toFarmDate(midnightMs, timeZone) === date ? midnightMs : midnightMs + HOUR_MS;
 }
 

@@ -35,6 +35,8 @@ type LocalFields = {
   boxId?: string;
   /** The issue of a treatment or state change; a snapshot holds no resolved issues. */
   parentIssue?: { crabId: string; issue: OpenIssue };
+  /** The reading that a void names; a snapshot holds the id of only the latest reading. */
+  voidedReading?: Pick<ReadingItem, 'systemId' | 'parameterId' | 'at' | 'value'>;
 };
 
 /** A worker's write. */

@@ -10,7 +10,7 @@ import { getSendDelayMs, isPending, isRejected } from '@/domain/queueItems';
 import { joinParts } from '@/locales/joinParts';
 import type { QueueItem } from '@/types/queue';
 
-/** An item that is sent within this time is not worth moving the screen under a thumb. */
+/** An item that is sent within this time shows no banner, which would shift the screen's content. */
 const SEND_GRACE_MS = 2000;
 
 export function SyncBanner() {

@@ -30,7 +30,7 @@ export function useBoxSheet(box: Box, params: StackParams['BoxDetail']) {
 
   return {
     name: isFocused ? opened?.name : undefined,
-    /** Keeps the crab that the sheet was opened for, so no entry lands on the box's next crab. */
+    /** Keeps the crab that the sheet was opened for, so that no entry names the box's next crab. */
     targetBox: opened && opened.box.crab?.id !== box.crab?.id ? opened.box : box,
     open,
     close: () => setOpened(undefined),

@@ -5,6 +5,7 @@ import { useSaveItems } from '@/app/hooks/useSaveItems';
 import { useFormatter } from '@/context/useFormatter';
 import { formatReading } from '@/locales/formatReading';
 import type { Reading, WaterParameter } from '@/types/api';
+import type { ItemDraft } from '@/types/queue';
 
 /** Returns a function that asks for confirmation and then voids a reading. */
 export function useVoidReading() {
@@ -13,18 +14,21 @@ export function useVoidReading() {
   const { runConfirmedAction } = useConfirmedAction();
   const saveItems = useSaveItems();
 
-  return (reading: Reading, parameter: WaterParameter) =>
+  return (reading: Reading, parameter: WaterParameter) => {
+    const { id: readingId, systemId, parameterId, at, value } = reading;
+    const draft: ItemDraft = {
+      kind: 'readingVoid',
+      payload: { readingId },
+      voidedReading: { systemId, parameterId, at, value },
+    };
     runConfirmedAction({
       title: t('water.list.voidTitle'),
       message: t('water.list.voidMessage', {
-        value: formatReading(reading.value, parameter),
-        time: formatDateTime(reading.at),
+        value: formatReading(value, parameter),
+        time: formatDateTime(at),
       }),
       confirmLabel: t('water.list.voidConfirm'),
-      action: () =>
-        saveItems(
-          [{ kind: 'readingVoid', payload: { readingId: reading.id } }],
-          t('water.list.voided'),
-        ),
+      action: () => saveItems([draft], t('water.list.voided')),
     });
+  };
 }
