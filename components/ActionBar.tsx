@@ -5,6 +5,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { ButtonRow } from './ButtonRow';
 import { centeredContentStyle, SCREEN_PADDING, spacing } from './theme';
+import { useFooterMeasurement } from './ToastClearanceProvider';
 import { useBottomInset, useIsTabScreen } from './useBottomInset';
 
 /** The footer that holds a screen's main action. On a pushed screen it rises with the keyboard. */
@@ -12,6 +13,7 @@ export function ActionBar({ children }: PropsWithChildren) {
   const styles = useStyles();
   const isTabScreen = useIsTabScreen();
   const bottomInset = useBottomInset();
+  const measureFooter = useFooterMeasurement(bottomInset);
 
   return (
     <KeyboardStickyView
@@ -19,7 +21,7 @@ export function ActionBar({ children }: PropsWithChildren) {
       offset={{ opened: bottomInset }}
       style={[styles.bar, !isTabScreen && styles.ruled, { paddingBottom: bottomInset }]}
     >
-      <View style={styles.content}>
+      <View onLayout={measureFooter} style={styles.content}>
         <ButtonRow>{children}</ButtonRow>
       </View>
     </KeyboardStickyView>

@@ -4,6 +4,7 @@ import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { PressTarget } from './PressTarget';
 import { SCREEN_PADDING, spacing } from './theme';
+import { useFooterMeasurement } from './ToastClearanceProvider';
 import { useBottomInset } from './useBottomInset';
 
 const BUTTON_HEIGHT = 56;
@@ -16,8 +17,14 @@ type FloatingButtonProps = { label: string; icon: IconName; onPress: () => void 
 export function FloatingButton({ label, icon, onPress }: FloatingButtonProps) {
   const styles = useStyles();
   const bottom = useBottomInset() + SCREEN_PADDING;
+  const measureFooter = useFooterMeasurement(bottom);
   return (
-    <PressTarget aria-label={label} onPress={() => onPress()} style={[styles.button, { bottom }]}>
+    <PressTarget
+      aria-label={label}
+      onPress={() => onPress()}
+      onLayout={measureFooter}
+      style={[styles.button, { bottom }]}
+    >
       <AppIcon name={icon} size={24} color="onPrimary" />
       <AppText variant="heading" color="onPrimary">
         {label}

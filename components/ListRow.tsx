@@ -15,6 +15,8 @@ export type ListRowProps = Pick<
   subtitle?: string;
   titleColor?: ColorToken;
   leading?: ReactNode;
+  /** Shown after the title, or under it when they do not fit on one line. */
+  badge?: ReactNode;
   /** Static content inside the pressable area. */
   trailing?: ReactNode;
   /** Controls beside the pressable area; a control nested in another is unreachable by screen readers. */
@@ -31,6 +33,7 @@ export function ListRow({
   subtitle,
   titleColor,
   leading,
+  badge,
   trailing,
   actions,
   variant = 'ruled',
@@ -45,9 +48,12 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.texts}>
-        <AppText weight="semibold" color={titleColor}>
-          {title}
-        </AppText>
+        <View style={styles.titleLine}>
+          <AppText weight="semibold" color={titleColor} style={styles.title}>
+            {title}
+          </AppText>
+          {badge}
+        </View>
         {!!subtitle && <AppText variant="caption">{subtitle}</AppText>}
       </View>
       {trailing}
@@ -95,5 +101,14 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  title: { flexShrink: 1 },
   chevron: { marginHorizontal: -spacing.xs },
 }));

@@ -31,12 +31,7 @@ export function ScreenTitleBar({ title, subtitle, onBack, actions }: ScreenTitle
         />
       )}
       <View style={styles.titles}>
-        <AppText
-          role="heading"
-          variant="heading"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        >
+        <AppText role="heading" variant="heading" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {title}
         </AppText>
         {!!subtitle && (

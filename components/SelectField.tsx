@@ -102,7 +102,7 @@ export function SelectField<Value extends string>({
             'aria-label': `${frameProps.label}: ${displayedText}`,
             'aria-expanded': isOpen,
             'aria-disabled': disabled,
-            numberOfLines: 1,
+            numberOfLines: 2,
           }}
           flatListProps={{
             // Dropdown scrolls back to the selection whenever the list mounts more options.

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { ToastClearanceProvider } from './ToastClearanceProvider';
 import { ToastView, type Toast, type ToastPosition } from './ToastView';
 
 const DEFAULT_DURATION_MS = 3000;
@@ -39,7 +40,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
   return (
     <ShowToastContext value={showToast}>
       <VisibleToastContext value={toast && { toast, onDismiss: () => setToast(null) }}>
-        {children}
+        <ToastClearanceProvider>{children}</ToastClearanceProvider>
       </VisibleToastContext>
     </ShowToastContext>
   );

@@ -1,5 +1,5 @@
 import { makeStyles } from '@rneui/themed';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,10 +15,11 @@ import {
   toneTokens,
   type Tone,
 } from './theme';
+import { useToastClearance } from './ToastClearanceProvider';
 import { toneIcons } from './toneIcons';
 
-/** The height of the tab bar plus the footer or floating button above it, at normal text size. */
-const FOOTER_CLEARANCE = 144;
+/** Clears the tab bar on a screen that has no footer. */
+const MIN_CLEARANCE = 60;
 
 export type Toast = {
   message: string;
@@ -36,12 +37,12 @@ export function ToastView({ toast, position, onDismiss }: ToastViewProps) {
   const { message, tone = 'success', action } = toast;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
+  const clearance = Math.max(useToastClearance(), insets.bottom + MIN_CLEARANCE);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const offset =
     position === 'top' || isKeyboardVisible
       ? { top: insets.top + spacing.sm }
-      : { bottom: insets.bottom + FOOTER_CLEARANCE * Math.max(1, fontScale) };
+      : { bottom: clearance + spacing.sm };
   // The toast is navy in both schemes, so its icon takes the dark scheme's colour.
   const iconStyle = { color: darkColors[toneTokens[tone].text] };
 

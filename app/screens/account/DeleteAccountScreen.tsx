@@ -16,10 +16,11 @@ import { useQueueItems } from '@/context/SessionProvider';
 import { useFarmList } from '@/context/useFarmList';
 import { useProfile } from '@/context/useProfile';
 import { isPending } from '@/domain/queueItems';
+import type { ScreenProps } from '@/types/navigation';
 
 const schema = object({ password: currentPasswordSchema });
 
-export function DeleteAccountScreen() {
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
   const { t } = useTranslation();
   const { deleteAccount } = useProfile();
   const { showSuccess } = useFeedback();
@@ -67,6 +68,10 @@ export function DeleteAccountScreen() {
             tone="warning"
             title={t('account.ownedFarmsTitle', { farmNames: ownedFarmNames.join(', ') })}
             message={t('account.ownedFarmsMessage')}
+            action={{
+              label: t('farms.pickerTitle'),
+              onPress: () => navigation.navigate('FarmPicker', undefined, { pop: true }),
+            }}
           />
         )}
       </ScrollBody>

@@ -62,7 +62,7 @@ describe('box detail', () => {
     });
 
     expect(screen.getByRole('button', { name: /Main system/ })).toHaveTextContent(
-      /pH 9.50.*Out of range/,
+      /Out of range.*pH 9.50/,
     );
   });
 });

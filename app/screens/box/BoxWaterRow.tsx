@@ -47,7 +47,7 @@ export function BoxWaterRow({ systemId }: Props) {
       title={system.name}
       subtitle={lines.filter(Boolean).join('\n')}
       leading={<AppIcon name="waves" color="primary" />}
-      trailing={badge}
+      badge={badge}
       onPress={() => navigation.popTo('Tabs', { screen: 'Water', params: { systemId } })}
     />
   );

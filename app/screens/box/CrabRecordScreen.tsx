@@ -37,6 +37,8 @@ export function CrabRecordScreen({ route }: ScreenProps<'CrabRecord'>) {
   }
 
   const { crab, weights, issues } = record;
+  // A crab that has left its box gets no more weights.
+  const showsGrowth = crab.state === 'active' || weights.length > 1;
   return (
     <StackScreenFrame
       title={t('box.record.title')}
@@ -44,12 +46,9 @@ export function CrabRecordScreen({ route }: ScreenProps<'CrabRecord'>) {
     >
       <TimelineList key={crabId} crabId={crabId}>
         <CrabOutcome crab={crab} />
-        <SectionHeader title={t('box.record.growth')} />
-        {isLoaded ? (
-          <WeightChart weights={weights} />
-        ) : (
-          <QueryState query={query} hasData={false} />
-        )}
+        {showsGrowth && <SectionHeader title={t('box.record.growth')} />}
+        {!isLoaded && <QueryState query={query} hasData={false} />}
+        {isLoaded && showsGrowth && <WeightChart weights={weights} />}
         {(isLoaded || issues.length > 0) && <SectionHeader title={t('box.record.issues')} />}
         {isLoaded && issues.length === 0 && <InlineNotice message={t('box.record.noIssues')} />}
         {issues.map((issue) => (

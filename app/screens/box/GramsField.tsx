@@ -3,13 +3,5 @@ import type { ComponentProps } from 'react';
 import { FormTextField } from '@/components/FormTextField';
 
 export function GramsField(props: ComponentProps<typeof FormTextField>) {
-  return (
-    <FormTextField
-      unit="g"
-      placeholder="–"
-      keyboardType="decimal-pad"
-      selectTextOnFocus
-      {...props}
-    />
-  );
+  return <FormTextField unit="g" keyboardType="decimal-pad" selectTextOnFocus {...props} />;
 }

@@ -61,7 +61,7 @@ export function AlertBoxesScreen({ navigation, route }: ScreenProps<'AlertBoxes'
         title={box.code}
         subtitle={t('box.location', { rowName, position: box.position })}
         leading={<ColorDot color={status.colour} />}
-        trailing={
+        badge={
           <ToneBadge
             label={formatBoxTime(kind, timeMs, now, formatter)}
             tone={kind === 'timeLimit' && timeMs <= now.getTime() ? 'danger' : 'warning'}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { describeError } from '@/app/forms/describeError';
 import { QueryState } from '@/app/shell/QueryState';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { IconCircle } from '@/components/IconCircle';
@@ -8,6 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { LoadingSkeleton } from '@/components/LoadingSkeleton';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SectionHeader } from '@/components/SectionHeader';
+import { useIsOffline } from '@/context/SessionProvider';
 import { useIssue } from '@/context/useCrabHistory';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
 import type { ScreenProps } from '@/types/navigation';
@@ -20,6 +22,7 @@ export function IssueDetailScreen({ route, navigation }: ScreenProps<'IssueDetai
   const { t } = useTranslation();
   const { issue, query, isLoaded } = useIssue(route.params.issueId);
   const refreshProps = usePullToRefresh();
+  const isOffline = useIsOffline();
   const title = t('issues.detail.title');
 
   if (!issue) {
@@ -34,6 +37,7 @@ export function IssueDetailScreen({ route, navigation }: ScreenProps<'IssueDetai
 
   const box = issue.currentBox;
   const unloadedCount = issue.treatmentCount - issue.treatments.length;
+  const hasServerError = !!query.error && !isOffline;
   return (
     <StackScreenFrame
       title={title}
@@ -59,8 +63,13 @@ export function IssueDetailScreen({ route, navigation }: ScreenProps<'IssueDetai
         {unloadedCount > 0 && !isLoaded && !query.error && <LoadingSkeleton rowCount={1} />}
         {unloadedCount > 0 && (!!query.error || !!query.staleCopyLoadedAt) && (
           <InlineNotice
-            icon="cloud-off-outline"
-            message={t('issues.detail.unloadedCount', { count: unloadedCount })}
+            tone={hasServerError ? 'danger' : 'neutral'}
+            icon={hasServerError ? undefined : 'cloud-off-outline'}
+            message={
+              hasServerError
+                ? describeError(query.error)
+                : t('issues.detail.unloadedCount', { count: unloadedCount })
+            }
             action={{ label: t('common.tryAgain'), onPress: query.reload }}
           />
         )}

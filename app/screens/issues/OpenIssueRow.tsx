@@ -22,7 +22,7 @@ export function OpenIssueRow({ issue, boxCode }: Props) {
       variant="card"
       title={boxCode ? t('issues.boxAndTitle', { code: boxCode, title }) : title}
       subtitle={`${since} · ${formatTreatmentCount(treatmentCount)}`}
-      trailing={<SeverityBadge severity={issue.severity} />}
+      badge={<SeverityBadge severity={issue.severity} />}
       onPress={() => navigation.navigate('IssueDetail', { issueId: issue.id })}
     />
   );

@@ -1,10 +1,9 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useRowOptions } from '@/app/screens/rows/useRowOptions';
+import { FieldRow } from '@/components/FieldRow';
 import { SelectField } from '@/components/SelectField';
-import { spacing } from '@/components/theme';
 import { LABEL_FORMATS, type LabelFormat } from '@/domain/labelSheet';
 import type { Row } from '@/types/api';
 
@@ -26,14 +25,12 @@ type Props = {
 
 export function LabelOptions({ rows, rowId, labelCount, format, disabled, ...handlers }: Props) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const rowOptions = useRowOptions(rows);
   const chosenBoxes = { value: CHOSEN_BOXES, label: t('rows.boxCount', { count: labelCount }) };
   const fieldProps = {
     disabled,
     isLabelHidden: true,
     fill: 'background',
-    style: [styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }],
   } satisfies Partial<ComponentProps<typeof SelectField>>;
 
   function changeScope(value: string) {
@@ -47,7 +44,7 @@ export function LabelOptions({ rows, rowId, labelCount, format, disabled, ...han
   }
 
   return (
-    <View style={styles.line}>
+    <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>
       <SelectField
         {...fieldProps}
         label={t('labels.scope')}
@@ -70,15 +67,10 @@ export function LabelOptions({ rows, rowId, labelCount, format, disabled, ...han
         value={getFormatKey(format)}
         onChange={changeFormat}
       />
-    </View>
+    </FieldRow>
   );
 }
 
 function getFormatKey({ paper, size }: LabelFormat): string {
   return `${paper}/${size}`;
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  field: { flexGrow: 1, flexShrink: 1 },
-});

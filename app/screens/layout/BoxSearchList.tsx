@@ -101,7 +101,7 @@ function SearchResult({ box, onPress }: { box: Box; onPress(): void }) {
       subtitle={`${tile.label} · ${rowTitle}`}
       aria-label={formatTileName(tile)}
       leading={<ColorDot color={tile.color ?? colors.controlBorder} size={12} />}
-      trailing={tile.hasOpenIssue && <ToneBadge tone="danger" label={t('layout.search.issue')} />}
+      badge={tile.hasOpenIssue && <ToneBadge tone="danger" label={t('layout.search.issue')} />}
       onPress={onPress}
     />
   );

@@ -18,6 +18,7 @@ import {
   SCREEN_PADDING,
   spacing,
 } from '@/components/theme';
+import { useFooterMeasurement } from '@/components/ToastClearanceProvider';
 import { useIsOwner } from '@/context/FarmProvider';
 import type { ActivityType, Box } from '@/types/api';
 
@@ -32,6 +33,7 @@ export function SelectionBar({ boxes, onFinish }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isOwner = useIsOwner();
+  const measureFooter = useFooterMeasurement();
   const [openSheet, setOpenSheet] = useState<'status' | ActivityType>();
   const sheetProps = { boxes, onClose: () => setOpenSheet(undefined), onSaved: onFinish };
 
@@ -63,7 +65,7 @@ export function SelectionBar({ boxes, onFinish }: Props) {
   }
 
   return (
-    <View style={styles.bar}>
+    <View onLayout={measureFooter} style={styles.bar}>
       <View style={styles.content}>
         <View style={styles.line}>
           <AppText variant="heading" aria-live="polite" style={styles.count}>

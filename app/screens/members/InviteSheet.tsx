@@ -8,7 +8,7 @@ import { ActionButton } from '@/components/ActionButton';
 import { ActionSheet } from '@/components/ActionSheet';
 import { AppText } from '@/components/AppText';
 import { ButtonRow } from '@/components/ButtonRow';
-import { radius, spacing } from '@/components/theme';
+import { MAX_HEADER_FONT_SCALE, radius, spacing } from '@/components/theme';
 import { useFarm } from '@/context/FarmProvider';
 import { useServices } from '@/context/ServicesProvider';
 import { useFormatter } from '@/context/useFormatter';
@@ -45,7 +45,14 @@ export function InviteSheet({ invite: { code, expiresAt }, onClose }: Props) {
       onClose={onClose}
     >
       <View style={styles.codePanel}>
-        <AppText selectable variant="value" color="heading" align="center" style={styles.code}>
+        <AppText
+          selectable
+          variant="value"
+          color="heading"
+          align="center"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={styles.code}
+        >
           {code}
         </AppText>
         <AppText variant="caption" align="center">

@@ -52,7 +52,7 @@ export function MemberRow({ member }: { member: Member }) {
         title={isSelf ? t('members.you', { name }) : name}
         subtitle={member.email}
         leading={<InitialsAvatar name={name} size={40} />}
-        trailing={
+        badge={
           member.role === 'owner' && <ToneBadge tone="primary" label={t('farms.roles.owner')} />
         }
         disabled={isRunning}

@@ -85,7 +85,6 @@ export function ArchivableList<Entity extends { id: string; name: string; archiv
         titleColor={entity.archived ? 'textSecondary' : undefined}
         subtitle={getSubtitle(entity)}
         onPress={onPress && (() => onPress(entity))}
-        hasChevron={!!onPress}
         actions={isOwner ? renderAction(entity) : undefined}
       />
     );

@@ -1,10 +1,11 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FormSegmentField } from '@/app/forms/FormSegmentField';
 import { getNumberKeyboard } from '@/app/screens/water/getNumberKeyboard';
 import { AppText } from '@/components/AppText';
+import { FieldRow } from '@/components/FieldRow';
 import { FormTextField } from '@/components/FormTextField';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SelectField } from '@/components/SelectField';
@@ -44,7 +45,6 @@ export function ParameterFields({ isUnitFixed }: { isUnitFixed: boolean }) {
         name={name}
         label={t(`parameters.fields.${name}`)}
         keyboardType={getNumberKeyboard(name === 'validMin' || allowsNegative)}
-        style={styles.pairedField}
       />
     );
   }
@@ -77,10 +77,10 @@ export function ParameterFields({ isUnitFixed }: { isUnitFixed: boolean }) {
         title={t('parameters.sections.target')}
         trailingText={t('common.optional')}
       />
-      <View style={styles.fieldPair}>
+      <FieldRow>
         {renderLimitField('targetLow')}
         {renderLimitField('targetHigh')}
-      </View>
+      </FieldRow>
       <FormTextField
         name="warningMargin"
         label={t('parameters.fields.warningMargin')}
@@ -91,10 +91,10 @@ export function ParameterFields({ isUnitFixed }: { isUnitFixed: boolean }) {
       <BandPreview targets={parseTargets(values)} />
 
       <SectionHeader style={styles.sectionHeader} title={t('parameters.sections.input')} />
-      <View style={styles.fieldPair}>
+      <FieldRow>
         {renderLimitField('validMin')}
         {renderLimitField('validMax')}
-      </View>
+      </FieldRow>
       <AppText variant="caption">{t('parameters.help.validRange')}</AppText>
       <FormSegmentField
         name="decimals"
@@ -120,6 +120,4 @@ export function ParameterFields({ isUnitFixed }: { isUnitFixed: boolean }) {
 
 const styles = StyleSheet.create({
   sectionHeader: { marginTop: spacing.md },
-  fieldPair: { flexDirection: 'row', gap: spacing.sm },
-  pairedField: { flex: 1 },
 });

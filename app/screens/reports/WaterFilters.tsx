@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { FieldRow } from '@/components/FieldRow';
 import { SelectField } from '@/components/SelectField';
-import { spacing } from '@/components/theme';
 import { useFarm } from '@/context/FarmProvider';
 import type { WaterSelection } from '@/context/useReports';
 import { listActive } from '@/domain/farmState';
@@ -28,14 +27,13 @@ export function WaterFilters({ selection, onChange }: Props) {
 
   return (
     <>
-      <View style={styles.fieldPair}>
+      <FieldRow>
         <SelectField
           label={t('reports.parameter')}
           isLabelHidden
           options={listOptions(parameters)}
           value={selection.parameterId}
           onChange={(parameterId) => onChange({ parameterId })}
-          style={styles.pairedField}
         />
         <SelectField
           label={t('water.system')}
@@ -43,9 +41,8 @@ export function WaterFilters({ selection, onChange }: Props) {
           options={[{ value: WHOLE_FARM, label: t('water.wholeFarm') }, ...listOptions(systems)]}
           value={selection.systemId ?? WHOLE_FARM}
           onChange={(value) => onChange({ systemId: value === WHOLE_FARM ? undefined : value })}
-          style={styles.pairedField}
         />
-      </View>
+      </FieldRow>
       <PeriodControls
         periods={['day', 'month', 'year']}
         selection={selection}
@@ -54,8 +51,3 @@ export function WaterFilters({ selection, onChange }: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  fieldPair: { flexDirection: 'row', gap: spacing.sm },
-  pairedField: { flex: 1 },
-});

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { QueryState } from '@/app/shell/QueryState';
@@ -19,6 +20,7 @@ type Props = { selection: WaterSelection; onOpenPeriod: (selection: PeriodSelect
 
 export function WaterReportView({ selection, onOpenPeriod }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const parameter = findById(useFarm().parameters, selection.parameterId);
   const query = useWaterReport(selection);
   const report = query.data;
@@ -43,6 +45,11 @@ export function WaterReportView({ selection, onOpenPeriod }: Props) {
               icon="chart-line"
               title={t('reports.emptyTitle')}
               text={t('reports.emptyText')}
+              action={{
+                label: t('water.addReading'),
+                icon: 'plus',
+                onPress: () => navigation.navigate('AddReading', { systemId: selection.systemId }),
+              }}
             />
           ) : (
             <>

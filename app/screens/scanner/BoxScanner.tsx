@@ -2,12 +2,15 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeError } from '@/app/forms/describeError';
+import { BoxSearchList } from '@/app/screens/layout/BoxSearchList';
 import { ActionButton } from '@/components/ActionButton';
 import { EmptyState } from '@/components/EmptyState';
 import { ScrollBody } from '@/components/ScrollBody';
+import { useFarm } from '@/context/FarmProvider';
 import { useServices } from '@/context/ServicesProvider';
 import { useBoxResolver } from '@/context/useBoxResolver';
 import { usePermission } from '@/context/usePermission';
+import { buildBoxPayload } from '@/domain/boxPayload';
 import type { Box } from '@/types/api';
 
 import { CameraPanel } from './CameraPanel';
@@ -25,7 +28,8 @@ type Props = {
   isPaused?: boolean;
   /** Called once for each scanned box. A returned notice is shown over the camera. */
   onScanBox(box: Box, hasSwitchedFarm: boolean): Promise<ScanOutcome> | ScanOutcome;
-  onTypeCode(): void;
+  /** Replaces the scanner's own search, which passes the chosen box to `onScanBox`. */
+  onTypeCode?(): void;
 };
 
 function buildErrorNotice(error: unknown): Notice {
@@ -37,11 +41,13 @@ export function BoxScanner({ canSwitchFarm = false, isPaused, onScanBox, onTypeC
   const { t } = useTranslation();
   const { camera, haptics } = useServices().device;
   const { state: permissionState, request: requestPermission } = usePermission(camera.permission);
+  const { farm } = useFarm();
   const resolveBox = useBoxResolver({ canSwitchFarm });
   const isNewScan = useRepeatFilter();
   const isResolving = useRef(false);
   const [notice, setNotice] = useState<Notice>();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  const [isSearching, setIsSearching] = useState(false);
 
   useEffect(() => {
     if (permissionState === 'undetermined') void requestPermission();
@@ -64,11 +70,19 @@ export function BoxScanner({ canSwitchFarm = false, isPaused, onScanBox, onTypeC
   }
 
   async function handleScan(payload: string) {
-    if (isPaused || isResolving.current || !isNewScan(payload)) return;
+    if (!isPaused && !isResolving.current && isNewScan(payload)) await submitPayload(payload);
+  }
+
+  async function submitPayload(payload: string) {
     isResolving.current = true;
     const result = (await processScan(payload)) ?? undefined;
     isResolving.current = false;
     if (result !== 'ignored') reportResult(result);
+  }
+
+  async function selectTypedBox(box: Box) {
+    setIsSearching(false);
+    await submitPayload(buildBoxPayload(farm.id, box.qrToken));
   }
 
   function undoScan({ undo }: Notice) {
@@ -82,15 +96,30 @@ export function BoxScanner({ canSwitchFarm = false, isPaused, onScanBox, onTypeC
     else haptics.signalSuccess();
   }
 
+  const openSearch = onTypeCode ?? (() => setIsSearching(true));
+  const noticeView = notice && <ScanNotice notice={notice} onUndo={() => undoScan(notice)} />;
+
+  if (isSearching) {
+    return (
+      <>
+        <BoxSearchList autoFocus onSelect={selectTypedBox} />
+        <ActionButton
+          variant="link"
+          label={t('common.cancel')}
+          onPress={() => setIsSearching(false)}
+        />
+      </>
+    );
+  }
   if (permissionState === undefined) return null;
   if (permissionState === 'granted' && !hasCameraFailed) {
     return (
       <CameraPanel
         onScan={handleScan}
         onError={() => setHasCameraFailed(true)}
-        onTypeCode={onTypeCode}
+        onTypeCode={openSearch}
       >
-        {notice && <ScanNotice notice={notice} onUndo={() => undoScan(notice)} />}
+        {noticeView}
       </CameraPanel>
     );
   }
@@ -111,12 +140,13 @@ export function BoxScanner({ canSwitchFarm = false, isPaused, onScanBox, onTypeC
       };
   return (
     <ScrollBody>
+      {noticeView}
       <EmptyState icon="camera-off-outline" {...problem}>
         <ActionButton
           variant="secondary"
           icon="keyboard"
           label={t('scanner.typeCode')}
-          onPress={onTypeCode}
+          onPress={openSearch}
         />
       </EmptyState>
     </ScrollBody>

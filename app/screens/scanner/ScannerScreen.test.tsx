@@ -160,6 +160,16 @@ describe('a recording mode', () => {
     expect(listItems()).toEqual([]);
   });
 
+  it('records a box whose code is typed', async () => {
+    const { listItems } = await openMode('Stock');
+    fireEvent.press(screen.getByLabelText('Type a box code'));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'A-004, Empty' }));
+
+    await screen.findByText('A-004 stocked');
+    expect(listItems()).toMatchObject([{ kind: 'stocking', payload: { boxId: 'A-004' } }]);
+  });
+
   it('stocks with the lot that was set', async () => {
     const { scan, listItems } = await openMode('Stock');
     fireEvent.press(screen.getByText('Change'));

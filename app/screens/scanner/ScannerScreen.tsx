@@ -69,7 +69,9 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
         isPaused={isEditingOptions}
         canSwitchFarm={opensBox}
         onScanBox={opensBox ? openBox : (box) => recordBox(mode, box)}
-        onTypeCode={() => navigation.navigate('BoxSearch', { opensStatusSheet: opensBox })}
+        onTypeCode={
+          opensBox ? () => navigation.navigate('BoxSearch', { opensStatusSheet: true }) : undefined
+        }
       />
     </StackScreenFrame>
   );

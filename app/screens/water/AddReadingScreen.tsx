@@ -1,12 +1,13 @@
 import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useForm } from '@/app/forms/useForm';
 import { useSaveItems } from '@/app/hooks/useSaveItems';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ActionButton } from '@/components/ActionButton';
 import { DateTimeField } from '@/components/DateTimeField';
+import { FieldRow } from '@/components/FieldRow';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SelectField } from '@/components/SelectField';
 import { spacing } from '@/components/theme';
@@ -76,14 +77,13 @@ export function AddReadingScreen({ route, navigation }: ScreenProps<'AddReading'
         }
       >
         <ScrollBody contentStyle={styles.content}>
-          <View style={styles.fieldPair}>
+          <FieldRow minFieldWidth={170}>
             <SelectField
               label={t('water.system')}
               options={systems.map(({ id, name }) => ({ value: id, label: name }))}
               value={values.systemId}
               onChange={(systemId) => void setFieldValue('systemId', systemId)}
               error={errors.systemId}
-              style={styles.systemField}
             />
             <DateTimeField
               label={t('water.form.time')}
@@ -94,9 +94,8 @@ export function AddReadingScreen({ route, navigation }: ScreenProps<'AddReading'
               maximumDate={getLatestAllowedTime(now)}
               onChange={(picked) => void setFieldValue('at', picked.toISOString())}
               error={errors.at}
-              style={styles.timeField}
             />
-          </View>
+          </FieldRow>
           {!!values.at && (
             <ActionButton
               variant="link"
@@ -122,8 +121,5 @@ export function AddReadingScreen({ route, navigation }: ScreenProps<'AddReading'
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
-  fieldPair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  systemField: { flexGrow: 1, flexBasis: 150 },
-  timeField: { flexGrow: 1, flexBasis: 180 },
   timeReset: { alignSelf: 'flex-end', marginVertical: -spacing.md },
 });

@@ -62,7 +62,9 @@ export function scaleText(fontScale: number) {
     return fontScale;
   }
 
-  const targets = [...document.querySelectorAll('[dir="auto"], input, textarea')].map((element) => {
+  const targets = [
+    ...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea'),
+  ].map((element) => {
     const scale = getElementScale(element);
     const style = getComputedStyle(element);
     const scaleLength = (length: string) =>

@@ -47,7 +47,7 @@ async function seedCrabs(farm: FarmClient, names: Names, boxIds: string[]) {
   const status = await getData(
     api.POST('/farms/{farmId}/statuses', {
       params,
-      body: { name: names.status, colour: '#64748B', countsAlive: true },
+      body: { name: names.status, colour: '#6F7BA0', countsAlive: true },
     }),
   );
   await farm.sendItems('/status-events', [
