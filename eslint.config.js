@@ -24,6 +24,11 @@ const DEVELOPMENT_IMPORT = {
   message: 'Production code must not import dev/ or test/.',
 };
 
+const AREA_IMPORT = {
+  regex: '^@/app/screens/',
+  message: 'Only app/navigation/ imports an area. Move code that several areas use to app/shared/.',
+};
+
 function createLayerConfig([layer, allowedLayers]) {
   const forbiddenLayers = Object.keys(ALLOWED_LAYERS).filter(
     (candidate) => ![layer, ...allowedLayers, ...SHARED_LAYERS].includes(candidate),
@@ -102,6 +107,11 @@ module.exports = defineConfig([
     },
   },
   ...Object.entries(ALLOWED_LAYERS).map(createLayerConfig),
+  {
+    files: ['app/**'],
+    ignores: [...TEST_FILES, 'app/navigation/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [AREA_IMPORT] }] },
+  },
   {
     files: ['app/**', 'components/**'],
     ignores: [...TEST_FILES, 'components/theme/**', 'components/theme.ts'],

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PreferenceRows } from '@/app/screens/settings/PreferenceRows';
-import { SettingsRow } from '@/app/screens/settings/SettingsRow';
+import { PreferenceRows } from '@/app/shared/account/PreferenceRows';
+import { useSignOut } from '@/app/shared/account/useSignOut';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ScrollBody } from '@/components/ScrollBody';
+import { SettingsRow } from '@/components/SettingsRow';
 import { useAccount } from '@/context/SessionProvider';
 import type { ScreenProps } from '@/types/navigation';
 
 import { ProfileForm } from './ProfileForm';
-import { useSignOut } from './useSignOut';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const { t } = useTranslation();

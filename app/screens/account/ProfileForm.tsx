@@ -7,7 +7,7 @@ import { buildRequiredTextSchema } from '@/app/forms/fieldSchemas';
 import { SubmitButton } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useFeedback } from '@/app/hooks/useFeedback';
-import { DisplayNameField } from '@/app/screens/auth/CredentialFields';
+import { DisplayNameField } from '@/app/shared/account/CredentialFields';
 import { AppText } from '@/components/AppText';
 import { InitialsAvatar } from '@/components/InitialsAvatar';
 import { spacing } from '@/components/theme';

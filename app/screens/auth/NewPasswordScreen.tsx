@@ -6,13 +6,13 @@ import { FormIntro } from '@/app/forms/FormIntro';
 import { SubmitBar } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useFeedback } from '@/app/hooks/useFeedback';
+import { EmailCodeField, NewPasswordField } from '@/app/shared/account/CredentialFields';
+import { emailCodeSchema, newPasswordSchema } from '@/app/shared/account/credentialSchemas';
 import { useEmailCodes } from '@/context/useEmailCodes';
 import { normalizeCode } from '@/domain/credentials';
 import type { ScreenProps } from '@/types/navigation';
 
 import { AuthScreenFrame } from './AuthScreenFrame';
-import { EmailCodeField, NewPasswordField } from './CredentialFields';
-import { emailCodeSchema, newPasswordSchema } from './credentialSchemas';
 import { ResendCodeButton } from './ResendCodeButton';
 
 const schema = object({ code: emailCodeSchema, password: newPasswordSchema });

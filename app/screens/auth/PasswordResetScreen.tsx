@@ -5,13 +5,13 @@ import { object } from 'yup';
 import { FormIntro } from '@/app/forms/FormIntro';
 import { SubmitBar } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
+import { EmailField } from '@/app/shared/account/CredentialFields';
+import { emailSchema } from '@/app/shared/account/credentialSchemas';
 import { useEmailCodes } from '@/context/useEmailCodes';
 import { normalizeEmail } from '@/domain/credentials';
 import type { ScreenProps } from '@/types/navigation';
 
 import { AuthScreenFrame } from './AuthScreenFrame';
-import { EmailField } from './CredentialFields';
-import { emailSchema } from './credentialSchemas';
 
 const schema = object({ email: emailSchema });
 

@@ -9,6 +9,8 @@ import { describeError } from '@/app/forms/describeError';
 import { SubmitButton } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useAction } from '@/app/hooks/useAction';
+import { EmailField, PasswordField } from '@/app/shared/account/CredentialFields';
+import { currentPasswordSchema, emailSchema } from '@/app/shared/account/credentialSchemas';
 import { ActionButton } from '@/components/ActionButton';
 import { InlineNotice } from '@/components/InlineNotice';
 import { ScreenFrame } from '@/components/ScreenFrame';
@@ -22,8 +24,6 @@ import type { SignInRequest } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
 import { BrandPanel } from './BrandPanel';
-import { EmailField, PasswordField } from './CredentialFields';
-import { currentPasswordSchema, emailSchema } from './credentialSchemas';
 import { SignUpPrompt } from './SignUpPrompt';
 
 const MAX_FORM_WIDTH = 480;
@@ -96,7 +96,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           <ActionButton
             variant="link"
             label={t('auth.forgotPassword')}
-            onPress={() => navigation.navigate('PasswordReset', { email: form.formik.values.email })}
+            onPress={() =>
+              navigation.navigate('PasswordReset', { email: form.formik.values.email })
+            }
             style={styles.link}
           />
         </View>

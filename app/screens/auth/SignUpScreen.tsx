@@ -8,14 +8,18 @@ import { buildOptionalTextSchema, toOptionalText } from '@/app/forms/fieldSchema
 import { FormIntro } from '@/app/forms/FormIntro';
 import { SubmitBar } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
+import {
+  DisplayNameField,
+  EmailField,
+  NewPasswordField,
+} from '@/app/shared/account/CredentialFields';
+import { emailSchema, newPasswordSchema } from '@/app/shared/account/credentialSchemas';
 import { useEmailCodes } from '@/context/useEmailCodes';
 import { normalizeEmail } from '@/domain/credentials';
 import { LIMITS } from '@/domain/limits';
 import type { ScreenProps } from '@/types/navigation';
 
 import { AuthScreenFrame } from './AuthScreenFrame';
-import { DisplayNameField, EmailField, NewPasswordField } from './CredentialFields';
-import { emailSchema, newPasswordSchema } from './credentialSchemas';
 
 const schema = object({
   displayName: buildOptionalTextSchema(LIMITS.displayNameLength),

@@ -5,14 +5,14 @@ import { object } from 'yup';
 import { FormIntro } from '@/app/forms/FormIntro';
 import { SubmitBar } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
+import { EmailCodeField } from '@/app/shared/account/CredentialFields';
+import { emailCodeSchema } from '@/app/shared/account/credentialSchemas';
 import { AppText } from '@/components/AppText';
 import { useEmailCodes } from '@/context/useEmailCodes';
 import { normalizeCode } from '@/domain/credentials';
 import type { ScreenProps } from '@/types/navigation';
 
 import { AuthScreenFrame } from './AuthScreenFrame';
-import { EmailCodeField } from './CredentialFields';
-import { emailCodeSchema } from './credentialSchemas';
 import { ResendCodeButton } from './ResendCodeButton';
 
 const schema = object({ code: emailCodeSchema });

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/app/hooks/useAction';
-import { TileGrid } from '@/app/screens/layout/TileGrid';
+import { TileGrid } from '@/app/shared/boxGrid/TileGrid';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MissingRowScreen } from '@/app/screens/rows/MissingRowScreen';
+import { MissingRowScreen } from '@/app/shell/MissingRowScreen';
 import { useFarm } from '@/context/FarmProvider';
 import { findById } from '@/domain/farmState';
 import type { ScreenProps } from '@/types/navigation';

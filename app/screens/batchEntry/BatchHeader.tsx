@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FeedAmountRow } from '@/app/shared/crabForms/FeedAmountRow';
 import { ActionButton } from '@/components/ActionButton';
 import { ButtonRow } from '@/components/ButtonRow';
 import { InlineNotice } from '@/components/InlineNotice';
@@ -9,7 +10,6 @@ import { spacing } from '@/components/theme';
 import { useFormatter } from '@/context/useFormatter';
 import { countExceptions, type BatchActivityType } from '@/domain/batchEntry';
 
-import { FeedAmountRow } from './FeedAmountRow';
 import type { Batch } from './useBatch';
 
 type Props = { activityType: BatchActivityType; batch: Batch };

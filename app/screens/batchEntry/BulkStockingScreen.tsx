@@ -2,8 +2,8 @@ import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { SubmitBar } from '@/app/forms/SubmitBar';
-import { StockingFields } from '@/app/screens/box/StockingFields';
-import { MissingRowScreen } from '@/app/screens/rows/MissingRowScreen';
+import { StockingFields } from '@/app/shared/crabForms/StockingFields';
+import { MissingRowScreen } from '@/app/shell/MissingRowScreen';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { EmptyState } from '@/components/EmptyState';
 import { FieldFrame } from '@/components/FieldFrame';

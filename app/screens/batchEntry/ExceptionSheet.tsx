@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatStatusName } from '@/app/screens/box/formatStatusName';
-import { StatusChoice } from '@/app/screens/box/StatusChoice';
+import { StatusChoice } from '@/app/shared/crabForms/StatusChoice';
+import { formatStatusName } from '@/app/shared/history/formatStatusName';
 import { ActionButton } from '@/components/ActionButton';
 import { ActionSheet } from '@/components/ActionSheet';
 import { CheckMark } from '@/components/CheckMark';

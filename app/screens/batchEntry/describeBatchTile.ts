@@ -1,4 +1,4 @@
-import type { Tile } from '@/app/screens/layout/describeTile';
+import type { Tile } from '@/app/shared/boxGrid/describeTile';
 import type { IconName } from '@/components/AppIcon';
 import type { ColorToken } from '@/components/theme';
 import type { BatchEntry, BatchException } from '@/domain/batchEntry';

@@ -9,7 +9,7 @@ import {
   buildStockingDraft,
   INITIAL_STOCKING_VALUES,
   stockingSchema,
-} from '@/app/screens/box/stockingForm';
+} from '@/app/shared/crabForms/stockingForm';
 import { useFarm } from '@/context/FarmProvider';
 import { useServices } from '@/context/ServicesProvider';
 import { listRowBoxes } from '@/domain/farmState';

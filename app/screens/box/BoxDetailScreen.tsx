@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
+import { UnavailableScreen } from '@/app/shell/UnavailableScreen';
 import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';
 import { SquareButton } from '@/components/SquareButton';
@@ -14,7 +15,6 @@ import { BoxWaterRow } from './BoxWaterRow';
 import { CurrentCrabSection } from './CurrentCrabSection';
 import { EmptyBoxCard } from './EmptyBoxCard';
 import { TimelineList } from './TimelineList';
-import { UnavailableScreen } from './UnavailableScreen';
 import { useBoxSheet } from './useBoxSheet';
 
 export function BoxDetailScreen({ route: { params } }: ScreenProps<'BoxDetail'>) {

@@ -3,16 +3,16 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ACTIVITY_TYPES, ActivitySheet } from '@/app/shared/crabForms/ActivitySheet';
+import { StatusSheet } from '@/app/shared/crabForms/StatusSheet';
 import { ActionSheet } from '@/components/ActionSheet';
 import { IconCircle } from '@/components/IconCircle';
 import { ListRow } from '@/components/ListRow';
 import type { Box } from '@/types/api';
 
-import { ACTIVITY_TYPES, ActivitySheet } from './ActivitySheet';
 import { BoxCrabList } from './BoxCrabList';
 import { QrCodeSheet } from './QrCodeSheet';
 import { RemovalSheet } from './RemovalSheet';
-import { StatusSheet } from './StatusSheet';
 import { StockingSheet } from './StockingSheet';
 import type { BoxSheet } from './useBoxSheet';
 

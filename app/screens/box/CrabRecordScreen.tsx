@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { IssueHistoryCard } from '@/app/screens/issues/IssueHistoryCard';
+import { formatStatusName } from '@/app/shared/history/formatStatusName';
+import { IssueHistoryCard } from '@/app/shared/issues/IssueHistoryCard';
 import { QueryState } from '@/app/shell/QueryState';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ActionButton } from '@/components/ActionButton';
@@ -17,7 +18,6 @@ import type { CrabSummary } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
 import { CrabCard } from './CrabCard';
-import { formatStatusName } from './formatStatusName';
 import { TimelineList } from './TimelineList';
 import { WeightChart } from './WeightChart';
 

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OpenIssueRow } from '@/app/screens/issues/OpenIssueRow';
+import { formatStatusName } from '@/app/shared/history/formatStatusName';
+import { OpenIssueRow } from '@/app/shared/issues/OpenIssueRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useFarm } from '@/context/FarmProvider';
 import { useFormatter } from '@/context/useFormatter';
@@ -12,7 +13,6 @@ import { countDaysBetween, toFarmDate } from '@/domain/farmTime';
 import type { ActivityType, Crab } from '@/types/api';
 
 import { CrabCard } from './CrabCard';
-import { formatStatusName } from './formatStatusName';
 import { QuickActions } from './QuickActions';
 
 type Props = {

@@ -2,14 +2,13 @@ import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ACTIVITY_TYPES } from '@/app/shared/crabForms/ActivitySheet';
+import { ACTIVITY_ICONS } from '@/app/shared/history/activityIcons';
 import { AppIcon, type IconName } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { PressTarget } from '@/components/PressTarget';
 import { radius, spacing } from '@/components/theme';
 import type { ActivityType } from '@/types/api';
-
-import { ACTIVITY_ICONS } from './activityIcons';
-import { ACTIVITY_TYPES } from './ActivitySheet';
 
 type Props = { onLogActivity(type: ActivityType): void; onAddIssue(): void };
 

@@ -6,6 +6,9 @@ import { FormSegmentField } from '@/app/forms/FormSegmentField';
 import { SubmitButton } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useSaveItems } from '@/app/hooks/useSaveItems';
+import { GramsField } from '@/app/shared/crabForms/GramsField';
+import { NoteField } from '@/app/shared/crabForms/NoteField';
+import { SymptomChips } from '@/app/shared/crabForms/SymptomChips';
 import { ActionButton } from '@/components/ActionButton';
 import { ActionSheet } from '@/components/ActionSheet';
 import { useConfirm } from '@/components/ConfirmProvider';
@@ -15,10 +18,7 @@ import { useFarm } from '@/context/FarmProvider';
 import { useFormatter } from '@/context/useFormatter';
 import type { Box, Crab, RemovalState } from '@/types/api';
 
-import { GramsField } from './GramsField';
-import { NoteField } from './NoteField';
 import { buildRemovalDraft, buildRemovalSchema, INITIAL_REMOVAL_VALUES } from './removalForm';
-import { SymptomChips } from './SymptomChips';
 
 const REMOVAL_STATES: RemovalState[] = ['harvested', 'dead'];
 

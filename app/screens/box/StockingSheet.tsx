@@ -6,13 +6,16 @@ import { FormDateField } from '@/app/forms/FormDateField';
 import { SubmitButton } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useSaveItems } from '@/app/hooks/useSaveItems';
+import { StockingFields } from '@/app/shared/crabForms/StockingFields';
+import {
+  buildStockingDraft,
+  INITIAL_STOCKING_VALUES,
+  stockingSchema,
+} from '@/app/shared/crabForms/stockingForm';
 import { ActionSheet } from '@/components/ActionSheet';
 import { InlineNotice } from '@/components/InlineNotice';
 import { useFormatter } from '@/context/useFormatter';
 import type { Box } from '@/types/api';
-
-import { StockingFields } from './StockingFields';
-import { buildStockingDraft, INITIAL_STOCKING_VALUES, stockingSchema } from './stockingForm';
 
 type Props = { box: Box; isOpen: boolean; subtitle?: string; onClose(): void };
 

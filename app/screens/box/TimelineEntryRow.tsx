@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { describeEntry } from '@/app/shared/history/describeEntry';
+import { EntryRow } from '@/app/shared/history/EntryRow';
+import { formatStatusName } from '@/app/shared/history/formatStatusName';
 import { useFarm } from '@/context/FarmProvider';
 import { findById } from '@/domain/farmState';
 import type { EntryLine } from '@/domain/foldTimeline';
-
-import { describeEntry } from './describeEntry';
-import { EntryRow } from './EntryRow';
-import { formatStatusName } from './formatStatusName';
 
 type Props = { line: EntryLine; linksToCrab: boolean };
 

@@ -8,7 +8,10 @@ import { buildOptionalTextSchema, toOptionalText } from '@/app/forms/fieldSchema
 import { SubmitButton } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useSaveItems } from '@/app/hooks/useSaveItems';
+import { EmptyBoxPicker } from '@/app/shared/boxPicker/EmptyBoxPicker';
+import { NoteField } from '@/app/shared/crabForms/NoteField';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
+import { UnavailableScreen } from '@/app/shell/UnavailableScreen';
 import { ActionSheet } from '@/components/ActionSheet';
 import { InlineNotice } from '@/components/InlineNotice';
 import { useFarm } from '@/context/FarmProvider';
@@ -16,10 +19,6 @@ import { LIMITS } from '@/domain/limits';
 import type { Box } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 import type { ItemDraft } from '@/types/queue';
-
-import { EmptyBoxPicker } from './EmptyBoxPicker';
-import { NoteField } from './NoteField';
-import { UnavailableScreen } from './UnavailableScreen';
 
 const schema = object({ note: buildOptionalTextSchema(LIMITS.noteLength) });
 

@@ -2,8 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ACTIVITY_ICONS } from '@/app/screens/box/activityIcons';
-import { ActivitySheet } from '@/app/screens/box/ActivitySheet';
+import { ActivitySheet } from '@/app/shared/crabForms/ActivitySheet';
+import { ACTIVITY_ICONS } from '@/app/shared/history/activityIcons';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';

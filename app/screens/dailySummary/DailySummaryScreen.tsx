@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyFarmState } from '@/app/screens/layout/EmptyFarmState';
+import { EmptyFarmState } from '@/app/shared/setup/EmptyFarmState';
 import { TabScreenFrame } from '@/app/shell/TabScreenFrame';
 import { InlineNotice } from '@/components/InlineNotice';
 import { SectionHeader } from '@/components/SectionHeader';

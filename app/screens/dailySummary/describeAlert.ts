@@ -1,4 +1,4 @@
-import { ACTIVITY_ICONS } from '@/app/screens/box/activityIcons';
+import { ACTIVITY_ICONS } from '@/app/shared/history/activityIcons';
 import type { IconName } from '@/components/AppIcon';
 import type { Tone } from '@/components/theme';
 import { findTargetDeviation } from '@/domain/classifyReading';

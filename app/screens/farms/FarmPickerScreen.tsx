@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { describeError } from '@/app/forms/describeError';
 import { useAction } from '@/app/hooks/useAction';
-import { useSignOut } from '@/app/screens/account/useSignOut';
+import { useSignOut } from '@/app/shared/account/useSignOut';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';
@@ -61,7 +61,10 @@ export function FarmPickerScreen({ navigation }: ScreenProps<'FarmPicker'>) {
             label={t('farms.join')}
             onPress={() => navigation.navigate('JoinFarm')}
           />
-          <ActionButton label={t('farms.create')} onPress={() => navigation.navigate('CreateFarm')} />
+          <ActionButton
+            label={t('farms.create')}
+            onPress={() => navigation.navigate('CreateFarm')}
+          />
         </ActionBar>
       }
     >

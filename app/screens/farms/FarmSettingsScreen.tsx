@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SettingsRow } from '@/app/screens/settings/SettingsRow';
 import { OwnerSettingNotice } from '@/app/shell/OwnerSettingNotice';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ScrollBody } from '@/components/ScrollBody';
+import { SettingsRow } from '@/components/SettingsRow';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
 import { describeTimeZone } from '@/domain/timeZones';
 

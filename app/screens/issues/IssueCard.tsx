@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { IssueStateBadge } from '@/app/shared/issues/IssueStateBadge';
+import { SEVERITY_TONES } from '@/app/shared/issues/SeverityBadge';
 import { AppText } from '@/components/AppText';
 import { OutlinedCard } from '@/components/OutlinedCard';
 import { StatGrid } from '@/components/StatGrid';
 import { spacing, toneTokens, useToneColors } from '@/components/theme';
 import { useFormatter } from '@/context/useFormatter';
 import type { MergedIssue } from '@/domain/issues';
-
-import { IssueStateBadge } from './IssueStateBadge';
-import { SEVERITY_TONES } from './SeverityBadge';
 
 export function IssueCard({ issue }: { issue: MergedIssue }) {
   const { t } = useTranslation();

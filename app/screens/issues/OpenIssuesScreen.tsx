@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { OpenIssueRow } from '@/app/shared/issues/OpenIssueRow';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ChipRow } from '@/components/ChipRow';
 import { EmptyState } from '@/components/EmptyState';
@@ -16,8 +17,6 @@ import { useFarm } from '@/context/FarmProvider';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
 import { listOpenIssues, SEVERITIES } from '@/domain/issues';
 import type { Severity } from '@/types/api';
-
-import { OpenIssueRow } from './OpenIssueRow';
 
 const SEVERITY_FILTERS = [undefined, ...[...SEVERITIES].reverse()];
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EntryRow } from '@/app/screens/box/EntryRow';
+import { EntryRow } from '@/app/shared/history/EntryRow';
 import { InlineNotice } from '@/components/InlineNotice';
 import type { MergedIssue } from '@/domain/issues';
 

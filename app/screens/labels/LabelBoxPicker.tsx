@@ -2,9 +2,9 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SelectionHeader } from '@/app/screens/layout/SelectionHeader';
-import { TileGrid } from '@/app/screens/layout/TileGrid';
-import { useBoxSelection } from '@/app/screens/layout/useBoxSelection';
+import { SelectionHeader } from '@/app/shared/boxGrid/SelectionHeader';
+import { TileGrid } from '@/app/shared/boxGrid/TileGrid';
+import { useBoxSelection } from '@/app/shared/boxGrid/useBoxSelection';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';

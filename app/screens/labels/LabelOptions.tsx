@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRowOptions } from '@/app/screens/rows/useRowOptions';
+import { useRowOptions } from '@/app/forms/useRowOptions';
 import { FieldRow } from '@/components/FieldRow';
 import { SelectField } from '@/components/SelectField';
 import { LABEL_FORMATS, type LabelFormat } from '@/domain/labelSheet';

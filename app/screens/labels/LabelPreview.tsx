@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAction } from '@/app/hooks/useAction';
-import { SetupStepCard } from '@/app/screens/layout/SetupStepCard';
-import { useContentWidth } from '@/app/screens/layout/useContentWidth';
-import { useSetupStep } from '@/app/screens/layout/useSetupStep';
+import { SetupStepCard } from '@/app/shared/setup/SetupStepCard';
+import { useSetupStep } from '@/app/shared/setup/useSetupStep';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SquareButton } from '@/components/SquareButton';
+import { useContentWidth } from '@/components/useContentWidth';
 import { useFarm } from '@/context/FarmProvider';
 import { useServices } from '@/context/ServicesProvider';
 import { useFarmValue } from '@/context/useFarmValue';

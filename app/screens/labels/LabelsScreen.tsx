@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyFarmState } from '@/app/screens/layout/EmptyFarmState';
+import { EmptyFarmState } from '@/app/shared/setup/EmptyFarmState';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { EmptyState } from '@/components/EmptyState';
 import { ScrollBody } from '@/components/ScrollBody';

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { BoxSearchList } from '@/app/shared/boxPicker/BoxSearchList';
+import { EmptyFarmState } from '@/app/shared/setup/EmptyFarmState';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import type { Box } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
-
-import { BoxSearchList } from './BoxSearchList';
-import { EmptyFarmState } from './EmptyFarmState';
 
 export function BoxSearchScreen({ navigation, route }: ScreenProps<'BoxSearch'>) {
   const { t } = useTranslation();

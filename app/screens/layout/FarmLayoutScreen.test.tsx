@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { BoxTile } from '@/app/shared/boxGrid/BoxTile';
 import {
   buildBox,
   buildCrab,
@@ -13,7 +14,6 @@ import {
 import { navigateTo, renderApp } from '@/test/helpers/renderApp';
 import type { Box, Snapshot } from '@/types/api';
 
-import { BoxTile } from './BoxTile';
 import { OverviewBlock } from './OverviewBlock';
 
 async function renderLayout(snapshot: Snapshot) {

@@ -3,6 +3,13 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { BoxSectionListOptions } from '@/app/shared/boxGrid/BoxSectionList';
+import { SelectionHeader } from '@/app/shared/boxGrid/SelectionHeader';
+import { TileGrid } from '@/app/shared/boxGrid/TileGrid';
+import { useBoxSelection } from '@/app/shared/boxGrid/useBoxSelection';
+import { EmptyFarmState } from '@/app/shared/setup/EmptyFarmState';
+import { SetupStepCard } from '@/app/shared/setup/SetupStepCard';
+import { useSetupStep } from '@/app/shared/setup/useSetupStep';
 import { TabScreenFrame } from '@/app/shell/TabScreenFrame';
 import { ActionButton } from '@/components/ActionButton';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/FloatingButton';
@@ -11,8 +18,6 @@ import { useFarm, useIsOwner } from '@/context/FarmProvider';
 import { ALL_BOXES, type BoxFilter } from '@/domain/boxSections';
 import { findById } from '@/domain/farmState';
 
-import type { BoxSectionListOptions } from './BoxSectionList';
-import { EmptyFarmState } from './EmptyFarmState';
 import { LayoutToolbar } from './LayoutToolbar';
 import { NoMatchState } from './NoMatchState';
 import { OverviewGrid } from './OverviewGrid';
@@ -20,13 +25,8 @@ import { RowActionSheet } from './RowActionSheet';
 import { RowHeader } from './RowHeader';
 import { RowWaterBadge } from './RowWaterBadge';
 import { SelectionBar } from './SelectionBar';
-import { SelectionHeader } from './SelectionHeader';
-import { SetupStepCard } from './SetupStepCard';
-import { TileGrid } from './TileGrid';
-import { useBoxSelection } from './useBoxSelection';
 import { useLayoutSections } from './useLayoutSections';
 import { useLayoutView } from './useLayoutView';
-import { useSetupStep } from './useSetupStep';
 
 export function FarmLayoutScreen() {
   const { t } = useTranslation();

@@ -1,16 +1,16 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BoxSectionList, type BoxSectionListOptions } from '@/app/shared/boxGrid/BoxSectionList';
 import { useColors, withAlpha } from '@/components/theme';
+import { useContentWidth } from '@/components/useContentWidth';
 import { useFarm } from '@/context/FarmProvider';
 import { ALL_BOXES, getRowSection, matchesFilter, type BoxFilter } from '@/domain/boxSections';
 import { findById, findInitialStatus } from '@/domain/farmState';
 import type { Box } from '@/types/api';
 
-import { BoxSectionList, type BoxSectionListOptions } from './BoxSectionList';
 import { OverviewBlock } from './OverviewBlock';
 import { fitCellGrid } from './overviewCells';
-import { useContentWidth } from './useContentWidth';
 
 const DEFAULT_COLUMN_COUNT = 20;
 const LINES_PER_BLOCK = 10;

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ACTIVITY_ICONS } from '@/app/screens/box/activityIcons';
+import { formatRowSummary } from '@/app/shared/boxGrid/formatRowSummary';
+import { ACTIVITY_ICONS } from '@/app/shared/history/activityIcons';
 import { ActionSheet } from '@/components/ActionSheet';
 import type { IconName } from '@/components/AppIcon';
 import { IconCircle } from '@/components/IconCircle';
@@ -11,8 +12,6 @@ import { ListRow } from '@/components/ListRow';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
 import { summarizeRow } from '@/domain/boxSections';
 import type { Row } from '@/types/api';
-
-import { formatRowSummary } from './formatRowSummary';
 
 type RowAction = {
   name: 'feeding' | 'moult_check' | 'stocking' | 'selection' | 'labels' | 'editing';

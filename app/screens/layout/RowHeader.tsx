@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatRowSummary } from '@/app/shared/boxGrid/formatRowSummary';
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { PressTarget } from '@/components/PressTarget';
@@ -8,7 +9,6 @@ import { MIN_TOUCH_SIZE, spacing } from '@/components/theme';
 import { useFarm } from '@/context/FarmProvider';
 import { findById } from '@/domain/farmState';
 
-import { formatRowSummary } from './formatRowSummary';
 import { RowWaterBadge } from './RowWaterBadge';
 
 type Props = {

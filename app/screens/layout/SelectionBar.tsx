@@ -4,9 +4,9 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
 
-import { ACTIVITY_ICONS } from '@/app/screens/box/activityIcons';
-import { ActivitySheet } from '@/app/screens/box/ActivitySheet';
-import { StatusSheet } from '@/app/screens/box/StatusSheet';
+import { ActivitySheet } from '@/app/shared/crabForms/ActivitySheet';
+import { StatusSheet } from '@/app/shared/crabForms/StatusSheet';
+import { ACTIVITY_ICONS } from '@/app/shared/history/activityIcons';
 import { ActionButton } from '@/components/ActionButton';
 import { AppIcon, type IconName } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { SettingsRow } from '@/app/screens/settings/SettingsRow';
-import { SettingsSection } from '@/app/screens/settings/SettingsSection';
 import { QueryState } from '@/app/shell/QueryState';
 import { AppText } from '@/components/AppText';
+import { SettingsRow } from '@/components/SettingsRow';
+import { SettingsSection } from '@/components/SettingsSection';
 import { useFormatter } from '@/context/useFormatter';
 import { useInvites } from '@/context/useMembers';
 import type { Invite } from '@/types/api';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useConfirmedAction } from '@/app/hooks/useConfirmedAction';
-import { SettingsRow } from '@/app/screens/settings/SettingsRow';
 import { ActionSheet } from '@/components/ActionSheet';
 import { InitialsAvatar } from '@/components/InitialsAvatar';
 import { ListRow } from '@/components/ListRow';
+import { SettingsRow } from '@/components/SettingsRow';
 import { ToneBadge } from '@/components/ToneBadge';
 import { useIsOwner } from '@/context/FarmProvider';
 import { useSession } from '@/context/SessionProvider';

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/app/hooks/useAction';
-import { SettingsSection } from '@/app/screens/settings/SettingsSection';
 import { OwnerSettingNotice } from '@/app/shell/OwnerSettingNotice';
 import { QueryState } from '@/app/shell/QueryState';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';
 import { ScrollBody } from '@/components/ScrollBody';
+import { SettingsSection } from '@/components/SettingsSection';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
 import { useMembers, useMemberWrites } from '@/context/useMembers';
 import { usePullToRefresh } from '@/context/usePullToRefresh';

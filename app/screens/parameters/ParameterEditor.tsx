@@ -1,9 +1,9 @@
 import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 
+import { LongFormSubmitBar } from '@/app/forms/LongFormSubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useFeedback } from '@/app/hooks/useFeedback';
-import { LongFormSubmitBar } from '@/app/screens/water/LongFormSubmitBar';
 import { OwnerSettingNotice } from '@/app/shell/OwnerSettingNotice';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ScrollBody } from '@/components/ScrollBody';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { FormSegmentField } from '@/app/forms/FormSegmentField';
-import { getNumberKeyboard } from '@/app/screens/water/getNumberKeyboard';
+import { getNumberKeyboard } from '@/app/forms/getNumberKeyboard';
 import { AppText } from '@/components/AppText';
 import { FieldRow } from '@/components/FieldRow';
 import { FormTextField } from '@/components/FormTextField';

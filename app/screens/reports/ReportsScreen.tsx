@@ -2,8 +2,6 @@ import { useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ProductionExportButton } from '@/app/screens/production/ProductionExportButton';
-import { ProductionReportView } from '@/app/screens/production/ProductionReportView';
 import { TabScreenFrame } from '@/app/shell/TabScreenFrame';
 import { FilterChip } from '@/components/FilterChip';
 import { ScrollBody } from '@/components/ScrollBody';
@@ -14,6 +12,8 @@ import { usePullToRefresh } from '@/context/usePullToRefresh';
 import type { ProductionSelection, WaterSelection } from '@/context/useReports';
 import { listActive } from '@/domain/farmState';
 
+import { ProductionExportButton } from './production/ProductionExportButton';
+import { ProductionReportView } from './production/ProductionReportView';
 import { WaterExportButton } from './WaterExportButton';
 import { WaterFilters } from './WaterFilters';
 import { WaterReportView } from './WaterReportView';

@@ -4,14 +4,13 @@ import { object, string } from 'yup';
 import { describeFieldError } from '@/app/forms/describeError';
 import { SubmitButton } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
+import { useRowOptions } from '@/app/forms/useRowOptions';
 import { useFeedback } from '@/app/hooks/useFeedback';
 import { ActionSheet } from '@/components/ActionSheet';
 import { SelectField } from '@/components/SelectField';
 import { useFarm } from '@/context/FarmProvider';
 import { useRowWrites } from '@/context/useRowWrites';
 import { findById } from '@/domain/farmState';
-
-import { useRowOptions } from './useRowOptions';
 
 const schema = object({ rowId: string().required(() => describeFieldError('required')) });
 

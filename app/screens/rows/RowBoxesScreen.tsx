@@ -2,10 +2,11 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatRowSummary } from '@/app/screens/layout/formatRowSummary';
-import { SelectionHeader } from '@/app/screens/layout/SelectionHeader';
-import { TileGrid } from '@/app/screens/layout/TileGrid';
-import { useBoxSelection } from '@/app/screens/layout/useBoxSelection';
+import { formatRowSummary } from '@/app/shared/boxGrid/formatRowSummary';
+import { SelectionHeader } from '@/app/shared/boxGrid/SelectionHeader';
+import { TileGrid } from '@/app/shared/boxGrid/TileGrid';
+import { useBoxSelection } from '@/app/shared/boxGrid/useBoxSelection';
+import { MissingRowScreen } from '@/app/shell/MissingRowScreen';
 import { OwnerSettingNotice } from '@/app/shell/OwnerSettingNotice';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { EmptyState } from '@/components/EmptyState';
@@ -18,7 +19,6 @@ import { getRowSection } from '@/domain/boxSections';
 import { findById, listRowBoxes } from '@/domain/farmState';
 import type { ScreenProps } from '@/types/navigation';
 
-import { MissingRowScreen } from './MissingRowScreen';
 import { RowBoxesFooter } from './RowBoxesFooter';
 import { RowDetailsCard } from './RowDetailsCard';
 import { SelectedBoxesFooter } from './SelectedBoxesFooter';

@@ -6,6 +6,7 @@ import { buildNumberSchema, buildRequiredTextSchema } from '@/app/forms/fieldSch
 import { SubmitBar } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useFeedback } from '@/app/hooks/useFeedback';
+import { MissingRowScreen } from '@/app/shell/MissingRowScreen';
 import { OwnerSettingNotice } from '@/app/shell/OwnerSettingNotice';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { FormTextField } from '@/components/FormTextField';
@@ -19,7 +20,6 @@ import type { Row, WaterSystem } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
 import { BoxCountField, boxCountSchema } from './BoxCountField';
-import { MissingRowScreen } from './MissingRowScreen';
 import { NO_WATER_SYSTEM, WaterSystemField } from './WaterSystemField';
 
 const updateSchema = object({

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '@/app/hooks/useAction';
-import { EmptyFarmState } from '@/app/screens/layout/EmptyFarmState';
-import { formatRowSummary } from '@/app/screens/layout/formatRowSummary';
+import { formatRowSummary } from '@/app/shared/boxGrid/formatRowSummary';
+import { EmptyFarmState } from '@/app/shared/setup/EmptyFarmState';
 import { OwnerSettingNotice } from '@/app/shell/OwnerSettingNotice';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ActionBar } from '@/components/ActionBar';

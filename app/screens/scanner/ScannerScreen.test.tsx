@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { buildBoxPayload } from '@/domain/boxPayload';
+import type { PermissionState } from '@/services/device/DeviceServices';
 import { createFakeApi } from '@/test/fakeApi/createFakeApi';
 import { buildBox, buildCrab, buildSnapshot, FARM_ID } from '@/test/helpers/builders';
 import { navigateTo, renderApp } from '@/test/helpers/renderApp';
@@ -16,17 +17,17 @@ const LABEL = buildBoxPayload(FARM_ID, box.qrToken);
 async function openScanner(options = {}) {
   const app = await renderApp({ snapshot, ...options });
   await navigateTo('Scanner');
-  const scan = (payload) => act(async () => app.device.camera.emitScan(payload));
+  const scan = (payload: string) => act(async () => app.device.camera.emitScan(payload));
   return { ...app, scan };
 }
 
-function createDeviceWithPermission(state) {
+function createDeviceWithPermission(state: PermissionState) {
   const device = createStubDevice();
   Object.assign(device.camera.permission, { state, stateAfterRequest: state });
   return device;
 }
 
-const listRouteNames = () => navigationRef.getRootState().routes.map(({ name }) => name);
+const listRouteNames = () => navigationRef.getRootState()?.routes.map(({ name }) => name);
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -98,7 +99,7 @@ it("switches to another of the user's farms for its label", async () => {
   await scan(buildBoxPayload(OTHER_FARM_ID, otherBox.qrToken));
 
   expect(await screen.findByText('Tap a status to save it')).toBeOnTheScreen();
-  expect(session.farmStore.getState().state.farm.name).toBe('South Shed');
+  expect(session.farmStore.getState().state?.farm.name).toBe('South Shed');
 });
 
 it('turns the torch on', async () => {
@@ -129,13 +130,13 @@ describe('a recording mode', () => {
   const emptyBox = buildBox('A-004');
   const EMPTY_LABEL = buildBoxPayload(FARM_ID, emptyBox.qrToken);
 
-  async function openMode(name) {
+  async function openMode(name: string) {
     const app = await openScanner({ snapshot: buildSnapshot({ boxes: [box, emptyBox] }) });
     fireEvent.press(screen.getByRole('radio', { name }));
     return { ...app, listItems: () => app.session.queueStore.getState().items };
   }
 
-  function advanceUptime(durationMs) {
+  function advanceUptime(durationMs: number) {
     const uptimeMs = performance.now() + durationMs;
     jest.spyOn(performance, 'now').mockReturnValue(uptimeMs);
   }
@@ -146,7 +147,7 @@ describe('a recording mode', () => {
     await scan(LABEL);
 
     await screen.findByText('1 fed');
-    expect(listItems()).toMatchObject([{ payload: { type: 'feeding', crabId: box.crab.id } }]);
+    expect(listItems()).toMatchObject([{ payload: { type: 'feeding', crabId: box.crab?.id } }]);
     expect(device.camera.isMounted()).toBe(true);
     expect(device.haptics.signals).toEqual(['success']);
   });

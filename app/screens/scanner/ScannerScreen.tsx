@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FeedAmountRow } from '@/app/screens/batchEntry/FeedAmountRow';
-import { INITIAL_STOCKING_VALUES } from '@/app/screens/box/stockingForm';
+import { BoxScanner } from '@/app/shared/boxPicker/BoxScanner';
+import { FeedAmountRow } from '@/app/shared/crabForms/FeedAmountRow';
+import { INITIAL_STOCKING_VALUES } from '@/app/shared/crabForms/stockingForm';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ActionBar } from '@/components/ActionBar';
 import { AppText } from '@/components/AppText';
@@ -12,7 +13,6 @@ import { spacing } from '@/components/theme';
 import type { Box } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
-import { BoxScanner } from './BoxScanner';
 import { StockingOptionsRow } from './StockingOptionsRow';
 import { useScanRecorder } from './useScanRecorder';
 

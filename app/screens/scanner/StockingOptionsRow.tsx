@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { SubmitButton } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
-import { OptionRow, type OptionSheetProps } from '@/app/screens/batchEntry/OptionRow';
-import { StockingFields } from '@/app/screens/box/StockingFields';
-import { stockingSchema, type StockingValues } from '@/app/screens/box/stockingForm';
+import { OptionRow, type OptionSheetProps } from '@/app/shared/crabForms/OptionRow';
+import { StockingFields } from '@/app/shared/crabForms/StockingFields';
+import { stockingSchema, type StockingValues } from '@/app/shared/crabForms/stockingForm';
 import { ActionSheet } from '@/components/ActionSheet';
 import { useFormatter } from '@/context/useFormatter';
 import { toOptionalNumber } from '@/domain/parseDecimal';

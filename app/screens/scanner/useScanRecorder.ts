@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatStatusName } from '@/app/screens/box/formatStatusName';
-import { buildStockingDraft, type StockingValues } from '@/app/screens/box/stockingForm';
+import { NOTICE_DURATION_MS, type ScanOutcome } from '@/app/shared/boxPicker/BoxScanner';
+import type { Notice } from '@/app/shared/boxPicker/ScanNotice';
+import { buildStockingDraft, type StockingValues } from '@/app/shared/crabForms/stockingForm';
+import { formatStatusName } from '@/app/shared/history/formatStatusName';
 import { useFarm } from '@/context/FarmProvider';
 import { useServices } from '@/context/ServicesProvider';
 import { useSession } from '@/context/SessionProvider';
@@ -15,9 +17,6 @@ import { MINUTE_MS } from '@/domain/farmTime';
 import { isFedSince } from '@/domain/feeding';
 import type { Box } from '@/types/api';
 import type { ItemDraft } from '@/types/queue';
-
-import { NOTICE_DURATION_MS, type ScanOutcome } from './BoxScanner';
-import type { Notice } from './ScanNotice';
 
 /** Longer than the notice, so that Undo works for as long as it is shown. */
 const UNDO_WINDOW_MS = NOTICE_DURATION_MS + 500;

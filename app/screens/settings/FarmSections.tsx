@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { SettingsRow } from '@/components/SettingsRow';
+import { SettingsSection } from '@/components/SettingsSection';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
 import { listActive } from '@/domain/farmState';
 import { describeTimeZone } from '@/domain/timeZones';
 import { joinParts } from '@/locales/joinParts';
-
-import { SettingsRow } from './SettingsRow';
-import { SettingsSection } from './SettingsSection';
 
 const MAX_LISTED_NAME_COUNT = 8;
 

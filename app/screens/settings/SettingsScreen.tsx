@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useSignOut } from '@/app/screens/account/useSignOut';
+import { PreferenceRows } from '@/app/shared/account/PreferenceRows';
+import { useSignOut } from '@/app/shared/account/useSignOut';
 import { TabScreenFrame } from '@/app/shell/TabScreenFrame';
 import { ActionButton } from '@/components/ActionButton';
 import { InitialsAvatar } from '@/components/InitialsAvatar';
 import { ListRow } from '@/components/ListRow';
 import { ScrollBody } from '@/components/ScrollBody';
+import { SettingsRow } from '@/components/SettingsRow';
+import { SettingsSection } from '@/components/SettingsSection';
 import { useFarm } from '@/context/FarmProvider';
 import { useAccount, useQueueItems } from '@/context/SessionProvider';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
@@ -14,9 +17,6 @@ import { isPending, isRejected } from '@/domain/queueItems';
 import { joinParts } from '@/locales/joinParts';
 
 import { FarmSections } from './FarmSections';
-import { PreferenceRows } from './PreferenceRows';
-import { SettingsRow } from './SettingsRow';
-import { SettingsSection } from './SettingsSection';
 
 export function SettingsScreen() {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SettingsSection } from '@/app/screens/settings/SettingsSection';
 import { OwnerSettingNotice } from '@/app/shell/OwnerSettingNotice';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ActionBar } from '@/components/ActionBar';
@@ -9,6 +8,7 @@ import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SectionHeader } from '@/components/SectionHeader';
+import { SettingsSection } from '@/components/SettingsSection';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
 import { listActive } from '@/domain/farmState';

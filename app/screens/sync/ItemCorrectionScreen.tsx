@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormDateField } from '@/app/forms/FormDateField';
+import { getNumberKeyboard } from '@/app/forms/getNumberKeyboard';
 import { SubmitBar } from '@/app/forms/SubmitBar';
-import { EmptyBoxPicker } from '@/app/screens/box/EmptyBoxPicker';
-import { getNumberKeyboard } from '@/app/screens/water/getNumberKeyboard';
+import { EmptyBoxPicker } from '@/app/shared/boxPicker/EmptyBoxPicker';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';

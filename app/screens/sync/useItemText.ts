@@ -1,4 +1,4 @@
-import { describeItem } from '@/app/screens/box/describeEntry';
+import { describeItem } from '@/app/shared/history/describeEntry';
 import { useAccount } from '@/context/SessionProvider';
 import { useZonedFormatter } from '@/context/useFormatter';
 import { joinParts } from '@/locales/joinParts';

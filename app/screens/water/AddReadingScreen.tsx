@@ -2,6 +2,7 @@ import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { LongFormSubmitBar } from '@/app/forms/LongFormSubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useSaveItems } from '@/app/hooks/useSaveItems';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
@@ -26,7 +27,6 @@ import {
   getLatestAllowedTime,
   type ReadingFormValues,
 } from './readingForm';
-import { LongFormSubmitBar } from './LongFormSubmitBar';
 
 export function AddReadingScreen({ route, navigation }: ScreenProps<'AddReading'>) {
   const { t } = useTranslation();

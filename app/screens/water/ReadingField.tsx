@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getReadingRules, validateNumber } from '@/app/forms/fieldSchemas';
+import { getNumberKeyboard } from '@/app/forms/getNumberKeyboard';
 import { BandBadge } from '@/components/BandBadge';
 import { TextField } from '@/components/TextField';
 import { classifyReading, findAdvice } from '@/domain/classifyReading';
@@ -11,7 +12,6 @@ import { formatNumber } from '@/locales/formatNumber';
 import { formatLimits, formatTarget } from '@/locales/formatReading';
 import type { WaterParameter } from '@/types/api';
 
-import { getNumberKeyboard } from './getNumberKeyboard';
 import { isIncompleteNumber } from './readingForm';
 
 type Props = { parameter: WaterParameter; lastValue?: number };

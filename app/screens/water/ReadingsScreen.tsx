@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { UnavailableScreen } from '@/app/screens/box/UnavailableScreen';
 import { QueryState } from '@/app/shell/QueryState';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
+import { UnavailableScreen } from '@/app/shell/UnavailableScreen';
 import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';
 import { EmptyState } from '@/components/EmptyState';

@@ -1,6 +1,6 @@
-import type { IconName } from '@/components/AppIcon';
-import { IconCircle } from '@/components/IconCircle';
-import { ListRow, type ListRowProps } from '@/components/ListRow';
+import type { IconName } from './AppIcon';
+import { IconCircle } from './IconCircle';
+import { ListRow, type ListRowProps } from './ListRow';
 
 type Props = Omit<ListRowProps, 'leading' | 'titleColor'> & {
   icon: IconName;

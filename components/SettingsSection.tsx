@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SectionHeader } from '@/components/SectionHeader';
-import { spacing } from '@/components/theme';
+import { SectionHeader } from './SectionHeader';
+import { spacing } from './theme';
 
 type Props = { title: string; children: ReactNode };
 

@@ -1,13 +1,13 @@
 import { useCallback } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { useContentWidth } from '@/components/useContentWidth';
 import { useFarm } from '@/context/FarmProvider';
 import type { Box } from '@/types/api';
 
 import { BoxSectionList, type BoxSectionListOptions } from './BoxSectionList';
 import { describeTile, type Tile } from './describeTile';
 import { TILE_GAP, TileLine } from './TileLine';
-import { useContentWidth } from './useContentWidth';
 
 const MIN_TILE_WIDTH = 75;
 

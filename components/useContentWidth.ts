@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from '@/components/theme';
+import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from './theme';
 
 /** Returns the width of a screen's body inside its padding, without waiting for a layout pass. */
 export function useContentWidth(): number {

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { EmptyState } from '@/components/EmptyState';
 import { ScrollBody } from '@/components/ScrollBody';
+
+import { StackScreenFrame } from './StackScreenFrame';
 
 type Props = { screenTitle: string; title: string; text?: string };
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { UnavailableScreen } from '@/app/screens/box/UnavailableScreen';
+import { UnavailableScreen } from './UnavailableScreen';
 
 /** Replaces a screen whose row was deleted while it was open. */
 export function MissingRowScreen() {

@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BoxSearchList } from '@/app/screens/layout/BoxSearchList';
-import { BoxScanner } from '@/app/screens/scanner/BoxScanner';
-import type { Notice } from '@/app/screens/scanner/ScanNotice';
 import { EmptyState } from '@/components/EmptyState';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SCREEN_PADDING, spacing } from '@/components/theme';
 import type { Box } from '@/types/api';
+
+import { BoxScanner } from './BoxScanner';
+import { BoxSearchList } from './BoxSearchList';
+import type { Notice } from './ScanNotice';
 
 const METHODS = ['search', 'scan'] as const;
 

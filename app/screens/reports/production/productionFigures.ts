@@ -1,7 +1,8 @@
-import { NO_FIGURE } from '@/app/screens/reports/formatFigure';
 import { formatNumber } from '@/locales/formatNumber';
 import { i18n } from '@/locales/i18n';
 import type { ProductionFigures } from '@/types/api';
+
+import { NO_FIGURE } from '../formatFigure';
 
 export type FigureName = keyof ProductionFigures;
 

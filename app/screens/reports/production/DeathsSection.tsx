@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePeriodFormatter } from '@/app/screens/reports/usePeriodFormatter';
 import { AppText } from '@/components/AppText';
 import { RuledTable } from '@/components/RuledTable';
 import { SectionHeader } from '@/components/SectionHeader';
 import type { ProductionBucket, ProductionPeriod } from '@/types/api';
 
+import { usePeriodFormatter } from '../usePeriodFormatter';
 import { DeathsChart } from './DeathsChart';
 
 type Props = { period: ProductionPeriod; buckets: ProductionBucket[] };

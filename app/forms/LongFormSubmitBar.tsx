@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { SubmitBar } from '@/app/forms/SubmitBar';
+import { SubmitBar } from './SubmitBar';
 
 type Props = {
   label: string;

@@ -5,13 +5,13 @@ import { object } from 'yup';
 import { buildNumberSchema, FEED_RULES } from '@/app/forms/fieldSchemas';
 import { SubmitButton } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
-import { ACTIVITY_ICONS } from '@/app/screens/box/activityIcons';
-import { GramsField } from '@/app/screens/box/GramsField';
+import { ACTIVITY_ICONS } from '@/app/shared/history/activityIcons';
 import { ActionSheet } from '@/components/ActionSheet';
 import { useFormatter } from '@/context/useFormatter';
 import { useLastFeedAmount } from '@/context/useLastFeedAmount';
 import { toOptionalNumber } from '@/domain/parseDecimal';
 
+import { GramsField } from './GramsField';
 import { OptionRow, type OptionSheetProps } from './OptionRow';
 
 const schema = object({ grams: buildNumberSchema(FEED_RULES) });

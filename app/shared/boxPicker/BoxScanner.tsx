@@ -2,7 +2,6 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeError } from '@/app/forms/describeError';
-import { BoxSearchList } from '@/app/screens/layout/BoxSearchList';
 import { ActionButton } from '@/components/ActionButton';
 import { EmptyState } from '@/components/EmptyState';
 import { ScrollBody } from '@/components/ScrollBody';
@@ -13,6 +12,7 @@ import { usePermission } from '@/context/usePermission';
 import { buildBoxPayload } from '@/domain/boxPayload';
 import type { Box } from '@/types/api';
 
+import { BoxSearchList } from './BoxSearchList';
 import { CameraPanel } from './CameraPanel';
 import { ScanNotice, type Notice } from './ScanNotice';
 import { useRepeatFilter } from './useRepeatFilter';

@@ -3,6 +3,7 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { describeTile, formatTileName } from '@/app/shared/boxGrid/describeTile';
 import { ColorDot } from '@/components/ColorDot';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
@@ -15,8 +16,6 @@ import { listFarmBoxes } from '@/domain/boxSections';
 import { findById } from '@/domain/farmState';
 import { searchBoxes } from '@/domain/searchBoxes';
 import type { Box } from '@/types/api';
-
-import { describeTile, formatTileName } from './describeTile';
 
 type Props = {
   onSelect(box: Box): void;

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { PeriodControls } from '@/app/screens/reports/PeriodControls';
-import { usePeriodFormatter } from '@/app/screens/reports/usePeriodFormatter';
 import { QueryState } from '@/app/shell/QueryState';
 import { EmptyState } from '@/components/EmptyState';
 import { useProductionReport, type ProductionSelection } from '@/context/useReports';
 import type { PeriodSelection } from '@/domain/reportPeriod';
 import type { ProductionReport } from '@/types/api';
 
+import { PeriodControls } from '../PeriodControls';
+import { usePeriodFormatter } from '../usePeriodFormatter';
 import { DeathCauses } from './DeathCauses';
 import { DeathsSection } from './DeathsSection';
 import { FigureExplanation } from './FigureExplanation';

@@ -5,8 +5,7 @@ import { ActionSheet } from '@/components/ActionSheet';
 import type { IconName } from '@/components/AppIcon';
 import { SelectableRow } from '@/components/SelectableRow';
 import type { SelectOption } from '@/components/SelectField';
-
-import { SettingsRow } from './SettingsRow';
+import { SettingsRow } from '@/components/SettingsRow';
 
 type Props<Value extends string> = {
   icon: IconName;

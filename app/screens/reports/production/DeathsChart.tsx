@@ -2,11 +2,12 @@ import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ChartLegend } from '@/app/screens/reports/ChartLegend';
-import { usePeriodFormatter } from '@/app/screens/reports/usePeriodFormatter';
 import { AppText } from '@/components/AppText';
 import { spacing, useColors } from '@/components/theme';
 import type { ProductionBucket, ProductionPeriod } from '@/types/api';
+
+import { ChartLegend } from '../ChartLegend';
+import { usePeriodFormatter } from '../usePeriodFormatter';
 
 const PLOT_HEIGHT = 110;
 const LABEL_STEPS = { month: 7, year: 3 };

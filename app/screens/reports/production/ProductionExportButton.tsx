@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/app/hooks/useAction';
-import { ExportButton } from '@/app/screens/reports/ExportButton';
 import { useFarm } from '@/context/FarmProvider';
 import { useReportExports, type ProductionSelection } from '@/context/useReports';
 import { getPeriodLabel } from '@/domain/reportPeriod';
+
+import { ExportButton } from '../ExportButton';
 
 export function ProductionExportButton({ selection }: { selection: ProductionSelection }) {
   const { t } = useTranslation();
