@@ -12,16 +12,12 @@ import { ToastClearanceProvider } from './ToastClearanceProvider';
 import { ToastView, type Toast, type ToastPosition } from './ToastView';
 
 const DEFAULT_DURATION_MS = 3000;
-const EXTENDED_DURATION_MS = 6000;
+const DANGER_DURATION_MS = 6000;
 
 type ShowToast = (toast: Toast) => void;
 
 const ShowToastContext = createContext<ShowToast | null>(null);
-const VisibleToastContext = createContext<{ toast: Toast; onDismiss: () => void } | null>(null);
-
-function getDurationMs({ durationMs, action, tone }: Toast): number {
-  return durationMs ?? (action || tone === 'danger' ? EXTENDED_DURATION_MS : DEFAULT_DURATION_MS);
-}
+const VisibleToastContext = createContext<Toast | null>(null);
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<Toast | null>(null);
@@ -33,13 +29,14 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => setToast(null), getDurationMs(toast));
+    const durationMs = toast.tone === 'danger' ? DANGER_DURATION_MS : DEFAULT_DURATION_MS;
+    const timer = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timer);
   }, [toast]);
 
   return (
     <ShowToastContext value={showToast}>
-      <VisibleToastContext value={toast && { toast, onDismiss: () => setToast(null) }}>
+      <VisibleToastContext value={toast}>
         <ToastClearanceProvider>{children}</ToastClearanceProvider>
       </VisibleToastContext>
     </ShowToastContext>
@@ -47,8 +44,8 @@ export function ToastProvider({ children }: PropsWithChildren) {
 }
 
 export function ToastOutlet({ position }: { position: ToastPosition }) {
-  const visibleToast = useContext(VisibleToastContext);
-  return visibleToast && <ToastView {...visibleToast} position={position} />;
+  const toast = useContext(VisibleToastContext);
+  return toast && <ToastView toast={toast} position={position} />;
 }
 
 /** Returns a stable function that displays a toast, replacing the current one. */

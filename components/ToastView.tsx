@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
-import { PressTarget } from './PressTarget';
 import {
   CONTROL_HEIGHT,
   darkColors,
@@ -21,20 +20,15 @@ import { toneIcons } from './toneIcons';
 /** Clears the tab bar on a screen that has no footer. */
 const MIN_CLEARANCE = 60;
 
-export type Toast = {
-  message: string;
-  tone?: Tone;
-  action?: { label: string; onPress: () => void };
-  durationMs?: number;
-};
+export type Toast = { message: string; tone?: Tone };
 
 export type ToastPosition = 'top' | 'bottom';
 
-type ToastViewProps = { toast: Toast; position: ToastPosition; onDismiss: () => void };
+type ToastViewProps = { toast: Toast; position: ToastPosition };
 
-/** Only the action receives touches; all others reach the screen underneath. */
-export function ToastView({ toast, position, onDismiss }: ToastViewProps) {
-  const { message, tone = 'success', action } = toast;
+/** Touches pass through to the screen underneath. */
+export function ToastView({ toast, position }: ToastViewProps) {
+  const { message, tone = 'success' } = toast;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const clearance = Math.max(useToastClearance(), insets.bottom + MIN_CLEARANCE);
@@ -48,26 +42,11 @@ export function ToastView({ toast, position, onDismiss }: ToastViewProps) {
 
   return (
     <View style={[styles.layer, offset]}>
-      <View style={styles.toast}>
-        <View role="status" style={styles.content}>
-          <AppIcon name={toneIcons[tone]} style={iconStyle} />
-          <AppText weight="semibold" color="onBrand" style={styles.message}>
-            {message}
-          </AppText>
-        </View>
-        {action && (
-          <PressTarget
-            onPress={() => {
-              onDismiss();
-              action.onPress();
-            }}
-            style={styles.action}
-          >
-            <AppText weight="bold" color="onBrand" style={styles.actionLabel}>
-              {action.label}
-            </AppText>
-          </PressTarget>
-        )}
+      <View role="status" style={styles.toast}>
+        <AppIcon name={toneIcons[tone]} style={iconStyle} />
+        <AppText weight="semibold" color="onBrand" style={styles.message}>
+          {message}
+        </AppText>
       </View>
     </View>
   );
@@ -79,7 +58,7 @@ const useStyles = makeStyles(({ colors }) => ({
     left: SCREEN_PADDING,
     right: SCREEN_PADDING,
     alignItems: 'center',
-    pointerEvents: 'box-none',
+    pointerEvents: 'none',
   },
   toast: {
     width: '100%',
@@ -89,19 +68,10 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.button,
     backgroundColor: colors.selected,
     boxShadow: `0 6px 20px ${colors.shadow}`,
-    pointerEvents: 'box-none',
-  },
-  content: {
-    flex: 1,
-    minWidth: 0,
-    flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
-    pointerEvents: 'none',
   },
   message: { flex: 1, minWidth: 0 },
-  action: { justifyContent: 'center', paddingHorizontal: spacing.lg },
-  actionLabel: { textDecorationLine: 'underline' },
 }));

@@ -36,12 +36,22 @@ export function AlertBoxesScreen({ navigation, route }: ScreenProps<'AlertBoxes'
   const [checkedBoxes, setCheckedBoxes] = useState<Box[]>();
   const alert = alerts.filter(isBoxAlert).find(({ id }) => id === route.params.alertId);
 
+  // It stays mounted when another phone clears the alert, so that a typed note is kept.
+  const checkSheet = (
+    <ActivitySheet
+      boxes={checkedBoxes ?? []}
+      type={checkedBoxes && 'moult_check'}
+      onClose={() => setCheckedBoxes(undefined)}
+    />
+  );
+
   if (!alert) {
     return (
       <StackScreenFrame title={t('today.needsAttention')}>
         <ScrollBody>
           <AllClearState text={t('today.noBoxesText')} />
         </ScrollBody>
+        {checkSheet}
       </StackScreenFrame>
     );
   }
@@ -94,11 +104,7 @@ export function AlertBoxesScreen({ navigation, route }: ScreenProps<'AlertBoxes'
         renderItem={({ item }) => renderBox(item)}
         contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom }}
       />
-      <ActivitySheet
-        boxes={checkedBoxes ?? []}
-        type={checkedBoxes && 'moult_check'}
-        onClose={() => setCheckedBoxes(undefined)}
-      />
+      {checkSheet}
     </StackScreenFrame>
   );
 }

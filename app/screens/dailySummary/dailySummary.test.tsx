@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { HOUR_MS, MINUTE_MS } from '@/domain/farmTime';
+import { buildTimeLimitAlertId } from '@/domain/listAlerts';
 import {
   buildBox,
   buildCrab,
@@ -10,6 +11,7 @@ import {
   buildSnapshot,
   FARM_ID,
 } from '@/test/helpers/builders';
+import { fillField, pressButton } from '@/test/helpers/controls';
 import { navigateTo, renderApp } from '@/test/helpers/renderApp';
 import { createStubDevice } from '@/test/stubs/createStubDevice';
 import type { Box } from '@/types/api';
@@ -62,6 +64,22 @@ it('opens the boxes behind a time limit', async () => {
   fireEvent.press(await screen.findByText('Soft shell: 1 crab due'));
 
   expect(await screen.findByText('Row A · position 1')).toBeOnTheScreen();
+});
+
+it('keeps the note of a moult check when another phone clears the alert', async () => {
+  const crab = buildCrab({ statusId: 'moulting', statusAt: getPastTime(300) });
+  const { api, session } = await renderApp({ snapshot: buildFarm([buildBox('A-001', crab)]) });
+  await navigateTo('AlertBoxes', { alertId: buildTimeLimitAlertId('moulting') });
+  await pressButton(/1 crab/);
+  await fillField('Note', 'Shell has split');
+
+  await act(async () => {
+    api.updateSnapshot({ boxes: [buildBox('A-001', { ...crab, lastCheckedAt: getPastTime(0) })] });
+    await session.syncNow();
+  });
+
+  await screen.findByText('All clear', { includeHiddenElements: true });
+  expect(screen.getByDisplayValue('Shell has split')).toBeOnTheScreen();
 });
 
 describe('reminders', () => {
