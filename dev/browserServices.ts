@@ -13,6 +13,7 @@ import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
 import { connectivity } from './browser/connectivity';
 import { createCamera } from './browser/createCamera';
 import { createNotifications } from './browser/createNotifications';
+import { preserveCoveredScreenLayout } from './browser/preserveCoveredScreenLayout';
 import { printer } from './browser/printer';
 import { sharing } from './browser/sharing';
 import { tokenStore } from './browser/tokenStore';
@@ -29,6 +30,7 @@ declare global {
 }
 
 export function createPlatformServices(): Services {
+  preserveCoveredScreenLayout();
   const device: DeviceServices = {
     openDatabase,
     createUuid: randomUUID,
