@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
   action: {
     alignSelf: 'flex-start',
     justifyContent: 'center',
+    paddingVertical: spacing.md,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },

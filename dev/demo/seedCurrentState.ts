@@ -122,7 +122,7 @@ async function seedTransfers(crabs: CrabPlan[], { worker, calendar }: SeedContex
 }
 
 async function seedMotionlessCrabs(crabs: CrabPlan[], { owner, worker, calendar }: SeedContext) {
-  const body = { name: 'Not moving', colour: '#64748B', countsAlive: false };
+  const body = { name: 'Not moving', colour: '#6F7BA0', countsAlive: false };
   const status = await getData(
     owner.api.POST('/farms/{farmId}/statuses', { params: owner.params, body }),
   );

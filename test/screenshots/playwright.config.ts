@@ -21,7 +21,7 @@ export default defineConfig<CaptureOptions>({
     },
     {
       name: 'longest',
-      testIgnore: 'demoFarm.spec.ts',
+
       use: { nameSet: 'longest', variantNames: ['narrow'] },
     },
     { name: 'coverage', testMatch: 'routeCoverage.ts', dependencies: ['typical', 'longest'] },

@@ -69,6 +69,23 @@ test('empty farm', async ({ farm, device, recorder }) => {
   await recorder.capture('empty');
 });
 
+test('first row of a new farm', async ({ farm, device, page, recorder }) => {
+  await farm.addRow({ name: 'A', boxCount: 12 });
+  await device.open(farm.account);
+  await page.getByRole('button', { name: 'Print labels' }).waitFor();
+  await recorder.capture('setup');
+  await recorder.openTab('Today');
+  await recorder.capture('setup');
+});
+
+test('stored copy', async ({ owner, seed: _seed, device, page, recorder }) => {
+  await device.open(owner);
+  await recorder.openTab('Reports');
+  await page.getByText('Min to max').waitFor();
+  await device.goOffline();
+  await recorder.capture('stored-copy');
+});
+
 test('read-only', async ({ worker, seed, device, recorder }) => {
   await device.open(worker);
   for (const name of [

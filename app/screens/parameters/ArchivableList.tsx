@@ -4,6 +4,7 @@ import { useAction } from '@/app/hooks/useAction';
 import { useConfirmedAction } from '@/app/hooks/useConfirmedAction';
 import { useFeedback } from '@/app/hooks/useFeedback';
 import { ActionButton } from '@/components/ActionButton';
+import { AppIcon } from '@/components/AppIcon';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SquareButton } from '@/components/SquareButton';
@@ -85,6 +86,8 @@ export function ArchivableList<Entity extends { id: string; name: string; archiv
         titleColor={entity.archived ? 'textSecondary' : undefined}
         subtitle={getSubtitle(entity)}
         onPress={onPress && (() => onPress(entity))}
+        trailing={isOwner && onPress && <AppIcon name="pencil-outline" />}
+        hasChevron={!isOwner && !!onPress}
         actions={isOwner ? renderAction(entity) : undefined}
       />
     );

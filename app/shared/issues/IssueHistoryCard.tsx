@@ -32,8 +32,8 @@ export function IssueHistoryCard({ issue }: { issue: MergedIssue }) {
 
   return (
     <OutlinedCard onPress={() => navigation.navigate('IssueDetail', { issueId: issue.id })}>
-      <View style={styles.line}>
-        <AppText weight="semibold" style={styles.text}>
+      <View style={[styles.line, styles.titleLine]}>
+        <AppText weight="semibold" style={styles.title}>
           {issue.title}
         </AppText>
         <IssueStateBadge issue={issue} />
@@ -51,5 +51,7 @@ export function IssueHistoryCard({ issue }: { issue: MergedIssue }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleLine: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  title: { flexShrink: 1 },
   text: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { spacing, useColors } from '@/components/theme';
+import { MAX_HEADER_FONT_SCALE, spacing, useColors } from '@/components/theme';
 import type { ProductionBucket, ProductionPeriod } from '@/types/api';
 
 import { ChartLegend } from '../ChartLegend';
@@ -51,6 +51,7 @@ export function DeathsChart({ period, buckets }: Props) {
                 key={index}
                 variant="small"
                 numberOfLines={1}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
                 style={{ width: `${(labelStep / buckets.length) * 100}%` }}
               >
                 {formatBucket(period, buckets[index]?.label ?? '')}
