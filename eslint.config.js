@@ -120,7 +120,7 @@ module.exports = defineConfig([
   { files: ['dev/**', 'test/reliability/simulation/simulate.ts'], rules: { 'no-console': 'off' } },
   // Playwright's fixture callback is named `use`, and its first parameter must be a pattern.
   {
-    files: ['test/{e2e,reliability}/**'],
+    files: ['test/{e2e,reliability,screenshots}/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
 ]);
