@@ -1,11 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 configure({ asyncUtilTimeout: 10_000 });
 
 // The library's own hook yields before it unmounts, which lets a view's timer fire outside `act`.
-afterEach(cleanup);
+afterEach(cleanupAsync);
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
