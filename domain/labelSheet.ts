@@ -4,13 +4,15 @@ const PAPERS = {
   letter: { width: 612, height: 792 },
 };
 const GRIDS = {
-  large: { columnCount: 3, lineCount: 4, captionHeight: 26, maxFontSize: 20 },
-  small: { columnCount: 4, lineCount: 6, captionHeight: 20, maxFontSize: 15 },
+  large: { columnCount: 3, lineCount: 4, captionHeight: 30, maxFontSize: 20 },
+  small: { columnCount: 4, lineCount: 6, captionHeight: 23, maxFontSize: 15 },
 };
 
 /** About 10 mm, which office printers can leave unprinted. */
 export const PAGE_MARGIN = 28;
 export const CAPTION_LINE_HEIGHT = 1.15;
+/** In em. It keeps stacked accents, as on Ể, out of the QR code's quiet zone. */
+export const CAPTION_TOP_MARGIN = 0.3;
 const LABEL_PADDING = 3;
 
 export type LabelFormat = { paper: keyof typeof PAPERS; size: keyof typeof GRIDS };
@@ -75,7 +77,7 @@ function fitLines(lines: string[][], { labelWidth, captionHeight, maxFontSize }:
   const fontSize = Math.min(
     maxFontSize,
     (labelWidth - 2 * LABEL_PADDING) / widthEm,
-    captionHeight / lines.length / CAPTION_LINE_HEIGHT,
+    captionHeight / (CAPTION_TOP_MARGIN + lines.length * CAPTION_LINE_HEIGHT),
   );
   return { lines: lines.map((characters) => characters.join('').trim()), fontSize };
 }

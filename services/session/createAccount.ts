@@ -8,9 +8,13 @@ import type { Farm, User } from '@/types/api';
 const STORAGE_KEY = 'account';
 
 /** `user` and `farms` are absent until they have been downloaded once. */
-export type AccountState = { user?: User; farms?: Farm[]; openFarmId?: string;
-/** The open farm that the user last lost access to, until another farm is opened. */
-revokedFarmName?: string };
+export type AccountState = {
+  user?: User;
+  farms?: Farm[];
+  openFarmId?: string;
+  /** The open farm that the user last lost access to, until another farm is opened. */
+  revokedFarmName?: string;
+};
 
 export type Account = ReturnType<typeof createAccount>;
 

@@ -66,7 +66,12 @@ test('renames and reorders rows without changing box codes', async ({
   expect(boxes.map((box) => box.code).sort()).toEqual(['A-001', 'B-001']);
 });
 
-test('deletes a row after its boxes are moved or deleted', async ({ farm, owner, device, page }) => {
+test('deletes a row after its boxes are moved or deleted', async ({
+  farm,
+  owner,
+  device,
+  page,
+}) => {
   await farm.addRow({ name: 'A', boxCount: 4 });
   const targetRow = await farm.addRow({ name: 'B', boxCount: 1 });
   await farm.stockCrab('A-002');

@@ -5,6 +5,7 @@ import QRCode from 'react-native-qrcode-svg';
 import { fontFamilies, qrColors, withAlpha } from '@/components/theme';
 import {
   CAPTION_LINE_HEIGHT,
+  CAPTION_TOP_MARGIN,
   fitCaption,
   locateLabel,
   type Label,
@@ -63,7 +64,14 @@ const LabelCell = memo(function LabelCell({ code, payload, index, geometry, scal
       </View>
       <Text
         allowFontScaling={false}
-        style={[styles.caption, { fontSize, lineHeight: fontSize * CAPTION_LINE_HEIGHT }]}
+        style={[
+          styles.caption,
+          {
+            fontSize,
+            lineHeight: fontSize * CAPTION_LINE_HEIGHT,
+            paddingTop: fontSize * CAPTION_TOP_MARGIN,
+          },
+        ]}
       >
         {caption.lines.join('\n')}
       </Text>

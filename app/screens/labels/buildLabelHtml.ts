@@ -3,6 +3,7 @@ import { toString as renderQrCode } from 'qrcode';
 import { qrColors } from '@/components/theme/colors';
 import {
   CAPTION_LINE_HEIGHT,
+  CAPTION_TOP_MARGIN,
   fitCaption,
   locateLabel,
   PAGE_MARGIN,
@@ -62,7 +63,8 @@ async function renderLabel({ code, payload }: Label, index: number, geometry: Sh
   });
   const { lines, fontSize } = fitCaption(code, geometry);
   const captions = lines.map((line, lineIndex) => {
-    const baseline = captionY + fontSize * (BASELINE_OFFSET + lineIndex * CAPTION_LINE_HEIGHT);
+    const lineTop = CAPTION_TOP_MARGIN + lineIndex * CAPTION_LINE_HEIGHT;
+    const baseline = captionY + fontSize * (lineTop + BASELINE_OFFSET);
     return `<text x="${x + labelWidth / 2}" y="${baseline}" font-size="${fontSize}">${escapeHtml(line)}</text>`;
   });
 
