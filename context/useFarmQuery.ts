@@ -16,7 +16,15 @@ const MAX_COPY_COUNT = 200;
 /** `revision` is the farm's revision before the request, so `reply` is at least that recent. */
 type LoadedPage<Reply> = { reply: Reply; revision: number; loadedAt: string };
 
-type FetchPage<Reply> = (api: ApiClient, farmId: string, cursor?: string) => Promise<Reply>;
+/** `signal` aborts when a later request replaces this one. */
+type FetchReply<Reply> = (api: ApiClient, farmId: string, signal: AbortSignal) => Promise<Reply>;
+
+type FetchPage<Reply> = (
+  api: ApiClient,
+  farmId: string,
+  cursor: string | undefined,
+  signal: AbortSignal,
+) => Promise<Reply>;
 
 export type FarmQueryStatus = Omit<ReturnType<typeof useFarmQuery>, 'data' | 'unreflectedItems'>;
 
@@ -25,10 +33,10 @@ export type FarmQueryStatus = Omit<ReturnType<typeof useFarmQuery>, 'data' | 'un
  * focus. A screen without focus makes no request. Without a connection it returns the copy last
  * stored on the phone.
  */
-export function useFarmQuery<Reply>(key: readonly unknown[], fetchReply: FetchPage<Reply>) {
+export function useFarmQuery<Reply>(key: readonly unknown[], fetchReply: FetchReply<Reply>) {
   const { pages, hasNextPage, isLoadingNextPage, loadNextPage, ...status } = usePagedFarmQuery(
     key,
-    fetchReply,
+    (api, farmId, _cursor, signal) => fetchReply(api, farmId, signal),
     () => undefined,
   );
   return { ...status, data: pages?.[0] };
@@ -48,9 +56,9 @@ export function usePagedFarmQuery<Reply>(
   const values = session.getFarmValues(farmId);
   const copyKey = COPY_KEY_PREFIX + JSON.stringify(key);
 
-  async function loadPage(cursor: string): Promise<LoadedPage<Reply>> {
+  async function loadPage(cursor: string, signal: AbortSignal): Promise<LoadedPage<Reply>> {
     const revision = session.farmStore.getState().state?.revision ?? 0;
-    const reply = await fetchPage(session.api, farmId, cursor || undefined);
+    const reply = await fetchPage(session.api, farmId, cursor || undefined, signal);
     const page = { reply, revision, loadedAt: clock.getNow().toISOString() };
     if (!cursor) {
       // A copy that cannot be stored must not hide the reply.
@@ -64,7 +72,7 @@ export function usePagedFarmQuery<Reply>(
 
   const remote = useInfiniteQuery({
     queryKey: buildFarmQueryKey(farmId, ['remote', ...key]),
-    queryFn: ({ pageParam }) => loadPage(pageParam),
+    queryFn: ({ pageParam, signal }) => loadPage(pageParam, signal),
     initialPageParam: '',
     getNextPageParam: (page) => getNextCursor(page.reply),
     enabled: isFocused,

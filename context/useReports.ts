@@ -18,8 +18,9 @@ export function useWaterReport(selection: WaterSelection) {
 
 export function useProductionReport(selection: ProductionSelection) {
   const query = buildProductionQuery(selection);
-  return useFarmQuery(['productionReport', query], (api, farmId) =>
-    api.get('/farms/{farmId}/production', { path: { farmId }, query }),
+  // On a large farm the report takes longer than the time between changes, each of which reloads it.
+  return useFarmQuery(['productionReport', query], (api, farmId, signal) =>
+    api.get('/farms/{farmId}/production', { path: { farmId }, query, signal }),
   );
 }
 

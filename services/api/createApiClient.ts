@@ -14,7 +14,13 @@ const ITEM_TIMEOUT_MS = 45_000;
 export type ApiClientOptions = { apiUrl: string; adapter?: AxiosAdapter };
 export type ApiClient = ReturnType<typeof createApiClient>;
 
-type UntypedRequest = { path?: object; query?: object; body?: unknown; timeoutMs?: number };
+type UntypedRequest = {
+  path?: object;
+  query?: object;
+  body?: unknown;
+  timeoutMs?: number;
+  signal?: AbortSignal;
+};
 
 /** A client typed by openapi.yaml. Every failure rejects with an `ApiError`. */
 export function createApiClient({ apiUrl, adapter }: ApiClientOptions, tokens?: AccessTokenSource) {
@@ -26,6 +32,7 @@ export function createApiClient({ apiUrl, adapter }: ApiClientOptions, tokens?: 
     // axios's own timeout does not always fire on Android.
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), request.timeoutMs ?? DEFAULT_TIMEOUT_MS);
+    request.signal?.addEventListener('abort', () => controller.abort());
     activeControllers.add(controller);
     try {
       const config = { ...buildConfig(route, request), method, signal: controller.signal };
