@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Band } from '@/domain/classifyReading';
+import type { Band } from '@/domain/water/classifyReading';
 
 import type { IconName } from './AppIcon';
 import type { Tone } from './theme';

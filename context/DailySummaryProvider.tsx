@@ -1,7 +1,7 @@
 import { createContext, use, useDeferredValue, useMemo, type ReactNode } from 'react';
 
-import { listAlerts, type Alert } from '@/domain/listAlerts';
-import { summarizeCrabs, type FarmCrabSummary } from '@/domain/summarizeCrabs';
+import { listAlerts, type Alert } from '@/domain/dailyWork/listAlerts';
+import { summarizeCrabs, type FarmCrabSummary } from '@/domain/dailyWork/summarizeCrabs';
 
 import { useFarm } from './FarmProvider';
 import { useServices } from './ServicesProvider';

@@ -1,4 +1,4 @@
-import { parseBoxPayload } from '@/domain/boxPayload';
+import { parseBoxPayload } from '@/domain/layout/boxPayload';
 import type { Box } from '@/types/api';
 
 import { useSession } from './SessionProvider';

@@ -6,7 +6,7 @@ import {
   type BatchChoices,
   type BatchTarget,
   type StoredBatch,
-} from '@/domain/batchEntry';
+} from '@/domain/dailyWork/batchEntry';
 
 import { useServices } from './ServicesProvider';
 import { useFarmValue } from './useFarmValue';

@@ -2,14 +2,14 @@ import { NavigationContainer, type Theme } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
 import { useRejectionToast } from '@/app/shell/useRejectionToast';
+import { useLanguageUpload } from '@/context/api/useLanguageUpload';
 import { FarmProvider } from '@/context/FarmProvider';
 import { useServices } from '@/context/ServicesProvider';
 import { SessionProvider, useSession } from '@/context/SessionProvider';
-import { useLanguageUpload } from '@/context/useLanguageUpload';
 
-import { renderAccountScreens } from './renderAccountScreens';
 import { FarmNavigator } from './FarmNavigator';
 import { navigationRef } from './navigationRef';
+import { renderAccountScreens } from './renderAccountScreens';
 import { SignedOutNavigator } from './SignedOutNavigator';
 import { Stack, STACK_OPTIONS } from './Stack';
 

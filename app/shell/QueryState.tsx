@@ -4,8 +4,8 @@ import { describeError } from '@/app/forms/describeError';
 import { ErrorState } from '@/components/ErrorState';
 import { InlineNotice } from '@/components/InlineNotice';
 import { LoadingSkeleton } from '@/components/LoadingSkeleton';
+import type { FarmQueryStatus } from '@/context/api/useFarmQuery';
 import { useIsOffline } from '@/context/SessionProvider';
-import type { FarmQueryStatus } from '@/context/useFarmQuery';
 import { useFormatter } from '@/context/useFormatter';
 
 type Props = { query: FarmQueryStatus; hasData: boolean };

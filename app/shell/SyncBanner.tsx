@@ -6,7 +6,7 @@ import { NoticeBanner } from '@/components/NoticeBanner';
 import { useServices } from '@/context/ServicesProvider';
 import { useIsOffline, useQueueItems } from '@/context/SessionProvider';
 import { useNow } from '@/context/useNow';
-import { getSendDelayMs, isPending, isRejected } from '@/domain/queueItems';
+import { getSendDelayMs, isPending, isRejected } from '@/domain/queue/queueItems';
 import { joinParts } from '@/locales/joinParts';
 import type { QueueItem } from '@/types/queue';
 

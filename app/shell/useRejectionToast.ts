@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/ToastProvider';
 import { useServices } from '@/context/ServicesProvider';
 import { useSession } from '@/context/SessionProvider';
-import { isRejected } from '@/domain/queueItems';
+import { isRejected } from '@/domain/queue/queueItems';
 
 /** Tells the user once when the server rejects items. The banner keeps their count after that. */
 export function useRejectionToast() {

@@ -1,4 +1,4 @@
-import { isPending } from '@/domain/queueItems';
+import { isPending } from '@/domain/queue/queueItems';
 import { CREDENTIALS } from '@/test/fakeApi/createFakeAccounts';
 import { draftReading } from '@/test/helpers/drafts';
 import { createTestServices, getSession, startPhone } from '@/test/helpers/startPhone';

@@ -1,4 +1,4 @@
-import { isPending } from '@/domain/queueItems';
+import { isPending } from '@/domain/queue/queueItems';
 import type { Session } from '@/services/session/createSession';
 import { FakeApiError } from '@/test/fakeApi/createFakeTransport';
 import { buildBox, buildCrab, FARM_ID } from '@/test/helpers/builders';

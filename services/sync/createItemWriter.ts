@@ -1,5 +1,5 @@
-import { buildItem, buildItemLabels } from '@/domain/buildItem';
-import { getResultingBoxId, listDependentItems } from '@/domain/queueItems';
+import { buildItem, buildItemLabels } from '@/domain/queue/buildItem';
+import { getResultingBoxId, listDependentItems } from '@/domain/queue/queueItems';
 import type { FarmState } from '@/types/farm';
 import type { Item, ItemDraft, QueueItem } from '@/types/queue';
 

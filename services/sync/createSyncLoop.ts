@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import { getSendDelayMs, isPending } from '@/domain/queueItems';
+import { getSendDelayMs, isPending } from '@/domain/queue/queueItems';
 import { hasErrorCode, isUnreachable } from '@/services/api/ApiError';
 import type { ApiClient } from '@/services/api/createApiClient';
 

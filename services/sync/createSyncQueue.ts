@@ -1,7 +1,12 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import { getSendDelayMs, isAbsentFromRevision, isPending, isRejected } from '@/domain/queueItems';
+import {
+  getSendDelayMs,
+  isAbsentFromRevision,
+  isPending,
+  isRejected,
+} from '@/domain/queue/queueItems';
 import type { Database } from '@/storage/createDatabase';
 import { appendItems, deleteItems, selectItems, updateItems } from '@/storage/queueTable';
 import type { SqliteConnection } from '@/storage/SqliteConnection';

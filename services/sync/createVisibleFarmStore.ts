@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { applyPendingItems, listAbsentItems } from '@/domain/applyPendingItems';
+import { applyPendingItems, listAbsentItems } from '@/domain/queue/applyPendingItems';
 import type { FarmState } from '@/types/farm';
 
 import type { FarmCache } from './createFarmCache';

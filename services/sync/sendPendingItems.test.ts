@@ -1,4 +1,4 @@
-import { isPending, isRejected } from '@/domain/queueItems';
+import { isPending, isRejected } from '@/domain/queue/queueItems';
 import type { Session } from '@/services/session/createSession';
 import type { FakeApi } from '@/test/fakeApi/createFakeApi';
 import { FakeApiError, type FakeRequest, type Fault } from '@/test/fakeApi/createFakeTransport';

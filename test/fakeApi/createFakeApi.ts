@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { applyPendingItems } from '@/domain/applyPendingItems';
+import { applyPendingItems } from '@/domain/queue/applyPendingItems';
 import { ITEM_ROUTES } from '@/services/api/routes';
 import type { OpenSocket, SocketListeners } from '@/services/sync/createLiveUpdates';
 import { buildQueueItem, buildSnapshot, buildState, FARM_ID } from '@/test/helpers/builders';

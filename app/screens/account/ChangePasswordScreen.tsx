@@ -12,7 +12,7 @@ import { NewPasswordField, PasswordField } from '@/app/shared/account/Credential
 import { currentPasswordSchema, newPasswordSchema } from '@/app/shared/account/credentialSchemas';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ScrollBody } from '@/components/ScrollBody';
-import { useProfile } from '@/context/useProfile';
+import { useProfile } from '@/context/api/useProfile';
 import type { ScreenProps } from '@/types/navigation';
 
 const schema = object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema });

@@ -12,10 +12,10 @@ import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { useConfirm } from '@/components/ConfirmProvider';
 import { InlineNotice } from '@/components/InlineNotice';
 import { ScrollBody } from '@/components/ScrollBody';
+import { useFarmList } from '@/context/api/useFarmList';
+import { useProfile } from '@/context/api/useProfile';
 import { useQueueItems } from '@/context/SessionProvider';
-import { useFarmList } from '@/context/useFarmList';
-import { useProfile } from '@/context/useProfile';
-import { isPending } from '@/domain/queueItems';
+import { isPending } from '@/domain/queue/queueItems';
 import type { ScreenProps } from '@/types/navigation';
 
 const schema = object({ password: currentPasswordSchema });

@@ -11,7 +11,7 @@ import { DisplayNameField } from '@/app/shared/account/CredentialFields';
 import { AppText } from '@/components/AppText';
 import { InitialsAvatar } from '@/components/InitialsAvatar';
 import { spacing } from '@/components/theme';
-import { useProfile } from '@/context/useProfile';
+import { useProfile } from '@/context/api/useProfile';
 import { LIMITS } from '@/domain/limits';
 import type { User } from '@/types/api';
 

@@ -8,7 +8,7 @@ import { useForm } from '@/app/forms/useForm';
 import { useFeedback } from '@/app/hooks/useFeedback';
 import { EmailCodeField, NewPasswordField } from '@/app/shared/account/CredentialFields';
 import { emailCodeSchema, newPasswordSchema } from '@/app/shared/account/credentialSchemas';
-import { useEmailCodes } from '@/context/useEmailCodes';
+import { useEmailCodes } from '@/context/api/useEmailCodes';
 import { normalizeCode } from '@/domain/credentials';
 import type { ScreenProps } from '@/types/navigation';
 

@@ -7,7 +7,7 @@ import { SubmitBar } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { EmailField } from '@/app/shared/account/CredentialFields';
 import { emailSchema } from '@/app/shared/account/credentialSchemas';
-import { useEmailCodes } from '@/context/useEmailCodes';
+import { useEmailCodes } from '@/context/api/useEmailCodes';
 import { normalizeEmail } from '@/domain/credentials';
 import type { ScreenProps } from '@/types/navigation';
 

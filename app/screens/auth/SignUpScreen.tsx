@@ -14,7 +14,7 @@ import {
   NewPasswordField,
 } from '@/app/shared/account/CredentialFields';
 import { emailSchema, newPasswordSchema } from '@/app/shared/account/credentialSchemas';
-import { useEmailCodes } from '@/context/useEmailCodes';
+import { useEmailCodes } from '@/context/api/useEmailCodes';
 import { normalizeEmail } from '@/domain/credentials';
 import { LIMITS } from '@/domain/limits';
 import type { ScreenProps } from '@/types/navigation';

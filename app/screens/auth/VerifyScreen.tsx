@@ -8,7 +8,7 @@ import { useForm } from '@/app/forms/useForm';
 import { EmailCodeField } from '@/app/shared/account/CredentialFields';
 import { emailCodeSchema } from '@/app/shared/account/credentialSchemas';
 import { AppText } from '@/components/AppText';
-import { useEmailCodes } from '@/context/useEmailCodes';
+import { useEmailCodes } from '@/context/api/useEmailCodes';
 import { normalizeCode } from '@/domain/credentials';
 import type { ScreenProps } from '@/types/navigation';
 

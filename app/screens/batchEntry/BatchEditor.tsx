@@ -12,8 +12,8 @@ import { ScrollBody } from '@/components/ScrollBody';
 import { useColors } from '@/components/theme';
 import { useFarm } from '@/context/FarmProvider';
 import { useSession } from '@/context/SessionProvider';
-import type { BatchTarget } from '@/domain/batchEntry';
-import { getRowSection } from '@/domain/boxSections';
+import type { BatchTarget } from '@/domain/dailyWork/batchEntry';
+import { getRowSection } from '@/domain/layout/boxSections';
 
 import { BatchHeader } from './BatchHeader';
 import type { BatchOutcome } from './BatchResult';

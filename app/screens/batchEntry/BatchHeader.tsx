@@ -8,7 +8,7 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { InlineNotice } from '@/components/InlineNotice';
 import { spacing } from '@/components/theme';
 import { useFormatter } from '@/context/useFormatter';
-import { countExceptions, type BatchActivityType } from '@/domain/batchEntry';
+import { countExceptions, type BatchActivityType } from '@/domain/dailyWork/batchEntry';
 
 import type { Batch } from './useBatch';
 

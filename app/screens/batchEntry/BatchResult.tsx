@@ -8,7 +8,7 @@ import { ScrollBody } from '@/components/ScrollBody';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { useFarm } from '@/context/FarmProvider';
 import { useFarmDay } from '@/context/useFarmDay';
-import { findNextRow, type BatchTarget } from '@/domain/batchEntry';
+import { findNextRow, type BatchTarget } from '@/domain/dailyWork/batchEntry';
 
 export type BatchOutcome = { activityCount: number; exceptionSummary: string };
 

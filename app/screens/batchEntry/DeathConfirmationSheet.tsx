@@ -8,7 +8,7 @@ import { FilterChip } from '@/components/FilterChip';
 import { InlineNotice } from '@/components/InlineNotice';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useFarm } from '@/context/FarmProvider';
-import type { BatchEntry } from '@/domain/batchEntry';
+import type { BatchEntry } from '@/domain/dailyWork/batchEntry';
 import type { Crab } from '@/types/api';
 
 type Props = {

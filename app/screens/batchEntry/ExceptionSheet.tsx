@@ -12,7 +12,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { spacing, type Tone } from '@/components/theme';
 import { useFarm } from '@/context/FarmProvider';
 import { useServices } from '@/context/ServicesProvider';
-import type { BatchActivityType, BatchEntry, BatchException } from '@/domain/batchEntry';
+import type { BatchActivityType, BatchEntry, BatchException } from '@/domain/dailyWork/batchEntry';
 import { findById, listActive } from '@/domain/farmState';
 
 import { EXCEPTION_ICONS } from './describeBatchTile';

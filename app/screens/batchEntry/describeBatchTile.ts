@@ -1,7 +1,7 @@
 import type { Tile } from '@/app/shared/boxGrid/describeTile';
 import type { IconName } from '@/components/AppIcon';
 import type { ColorToken } from '@/components/theme';
-import type { BatchEntry, BatchException } from '@/domain/batchEntry';
+import type { BatchEntry, BatchException } from '@/domain/dailyWork/batchEntry';
 import { findById } from '@/domain/farmState';
 import { i18n } from '@/locales/i18n';
 import type { CrabStatus } from '@/types/api';

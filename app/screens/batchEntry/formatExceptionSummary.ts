@@ -1,4 +1,4 @@
-import type { BatchEntry } from '@/domain/batchEntry';
+import type { BatchEntry } from '@/domain/dailyWork/batchEntry';
 import { i18n } from '@/locales/i18n';
 
 const KINDS = ['status', 'notEating', 'dead', 'skip'] as const;

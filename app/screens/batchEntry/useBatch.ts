@@ -11,8 +11,8 @@ import {
   listBatchEntries,
   type BatchException,
   type BatchTarget,
-} from '@/domain/batchEntry';
-import { isFedSince } from '@/domain/feeding';
+} from '@/domain/dailyWork/batchEntry';
+import { isFedSince } from '@/domain/dailyWork/feeding';
 import { i18n } from '@/locales/i18n';
 import type { Crab } from '@/types/api';
 

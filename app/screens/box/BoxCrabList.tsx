@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { QueryState } from '@/app/shell/QueryState';
 import { InlineNotice } from '@/components/InlineNotice';
 import { ListRow } from '@/components/ListRow';
-import { useBoxCrabs } from '@/context/useCrabHistory';
+import { useBoxCrabs } from '@/context/api/useCrabHistory';
 import { useFormatter } from '@/context/useFormatter';
 import type { CrabSummary } from '@/types/api';
 

@@ -8,7 +8,7 @@ import { ToneBadge } from '@/components/ToneBadge';
 import { useFarm } from '@/context/FarmProvider';
 import { useFormatter } from '@/context/useFormatter';
 import { useNow } from '@/context/useNow';
-import { findSystemState } from '@/domain/waterState';
+import { findSystemState } from '@/domain/water/waterState';
 import { formatReading } from '@/locales/formatReading';
 import type { ScreenProps } from '@/types/navigation';
 

@@ -6,7 +6,7 @@ import { ActionButton } from '@/components/ActionButton';
 import { ActionSheet } from '@/components/ActionSheet';
 import { qrColors, radius } from '@/components/theme';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
-import { buildBoxPayload } from '@/domain/boxPayload';
+import { buildBoxPayload } from '@/domain/layout/boxPayload';
 import type { Box } from '@/types/api';
 
 const CODE_SIZE = 208;

@@ -5,7 +5,7 @@ import { EntryRow } from '@/app/shared/history/EntryRow';
 import { formatStatusName } from '@/app/shared/history/formatStatusName';
 import { useFarm } from '@/context/FarmProvider';
 import { findById } from '@/domain/farmState';
-import type { EntryLine } from '@/domain/foldTimeline';
+import type { EntryLine } from '@/domain/history/foldTimeline';
 
 type Props = { line: EntryLine; linksToCrab: boolean };
 

@@ -5,7 +5,7 @@ import { ChipRow } from '@/components/ChipRow';
 import { FieldFrame } from '@/components/FieldFrame';
 import { FilterChip } from '@/components/FilterChip';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { TIMELINE_FILTERS, type TimelineFilter } from '@/domain/timeline';
+import { TIMELINE_FILTERS, type TimelineFilter } from '@/domain/history/timeline';
 
 const SCOPE_NAMES = ['crab', 'box'] as const;
 const FILTERS = Object.keys(TIMELINE_FILTERS) as TimelineFilter[];

@@ -6,8 +6,8 @@ import { ActionButton } from '@/components/ActionButton';
 import { InlineNotice } from '@/components/InlineNotice';
 import { LoadingSkeleton } from '@/components/LoadingSkeleton';
 import { spacing } from '@/components/theme';
+import type { Timeline } from '@/context/api/useCrabHistory';
 import { useIsOffline } from '@/context/SessionProvider';
-import type { Timeline } from '@/context/useCrabHistory';
 
 type Props = { timeline: Timeline; isFiltered: boolean; onClearFilter(): void };
 

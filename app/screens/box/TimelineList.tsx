@@ -8,10 +8,15 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { SCREEN_PADDING, spacing } from '@/components/theme';
 import { ThemedRefreshControl } from '@/components/ThemedRefreshControl';
 import { useBottomInset } from '@/components/useBottomInset';
-import { useTimeline } from '@/context/useCrabHistory';
+import { useTimeline } from '@/context/api/useCrabHistory';
 import { useFormatter } from '@/context/useFormatter';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
-import { foldTimeline, toEntryLine, type RunLine, type TimelineLine } from '@/domain/foldTimeline';
+import {
+  foldTimeline,
+  toEntryLine,
+  type RunLine,
+  type TimelineLine,
+} from '@/domain/history/foldTimeline';
 import { joinParts } from '@/locales/joinParts';
 
 import { TimelineEntryRow } from './TimelineEntryRow';

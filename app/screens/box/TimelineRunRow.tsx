@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import { useFarm } from '@/context/FarmProvider';
 import { useFormatter } from '@/context/useFormatter';
 import { toFarmDate } from '@/domain/farmTime';
-import type { RunLine } from '@/domain/foldTimeline';
+import type { RunLine } from '@/domain/history/foldTimeline';
 import { joinParts } from '@/locales/joinParts';
 
 type Props = { run: RunLine; onToggle(): void };

@@ -16,9 +16,9 @@ import { useBottomInset } from '@/components/useBottomInset';
 import { useDailySummary } from '@/context/DailySummaryProvider';
 import { useFarm } from '@/context/FarmProvider';
 import { useFormatter } from '@/context/useFormatter';
+import { isBoxAlert } from '@/domain/dailyWork/listAlerts';
+import { getTimeLimitMs, type TimedBox } from '@/domain/dailyWork/summarizeCrabs';
 import { findById } from '@/domain/farmState';
-import { isBoxAlert } from '@/domain/listAlerts';
-import { getTimeLimitMs, type TimedBox } from '@/domain/summarizeCrabs';
 import type { Box } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 

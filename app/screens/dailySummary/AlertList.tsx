@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useDailySummary } from '@/context/DailySummaryProvider';
 import { useFormatter } from '@/context/useFormatter';
-import type { Alert } from '@/domain/listAlerts';
+import type { Alert } from '@/domain/dailyWork/listAlerts';
 
 import { AllClearState } from './AllClearState';
 import { describeAlert } from './describeAlert';

@@ -7,7 +7,7 @@ import { AppText } from '@/components/AppText';
 import { OutlinedCard } from '@/components/OutlinedCard';
 import { ProgressRing } from '@/components/ProgressRing';
 import { spacing } from '@/components/theme';
-import { listUnfedRows, type FarmCrabSummary } from '@/domain/summarizeCrabs';
+import { listUnfedRows, type FarmCrabSummary } from '@/domain/dailyWork/summarizeCrabs';
 
 export function FeedingCard({ crabs: { rows, fedCount, liveCount } }: { crabs: FarmCrabSummary }) {
   const { t } = useTranslation();

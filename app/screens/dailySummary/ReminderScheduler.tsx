@@ -5,9 +5,9 @@ import { useDailySummary } from '@/context/DailySummaryProvider';
 import { useServices } from '@/context/ServicesProvider';
 import { useSession } from '@/context/SessionProvider';
 import { useFormatter } from '@/context/useFormatter';
+import { buildTimeLimitAlertId } from '@/domain/dailyWork/listAlerts';
+import { listReminders, type Reminder } from '@/domain/dailyWork/listReminders';
 import { MINUTE_MS } from '@/domain/farmTime';
-import { buildTimeLimitAlertId } from '@/domain/listAlerts';
-import { listReminders, type Reminder } from '@/domain/listReminders';
 import type { Formatter } from '@/locales/createFormatter';
 import { i18n } from '@/locales/i18n';
 

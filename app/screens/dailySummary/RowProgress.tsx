@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ListRow';
 import { ProgressBar } from '@/components/ProgressBar';
-import type { RowSummary } from '@/domain/summarizeCrabs';
+import type { RowSummary } from '@/domain/dailyWork/summarizeCrabs';
 
 export function RowProgress({ row, fedCount, liveCount }: RowSummary) {
   const { t } = useTranslation();

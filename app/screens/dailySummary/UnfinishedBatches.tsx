@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import { useFarm } from '@/context/FarmProvider';
 import { useFormatter } from '@/context/useFormatter';
 import { useStoredBatches } from '@/context/useStoredBatch';
-import { countExceptions } from '@/domain/batchEntry';
+import { countExceptions } from '@/domain/dailyWork/batchEntry';
 import { findById } from '@/domain/farmState';
 
 /** Links to each batch whose exceptions are still unconfirmed. */

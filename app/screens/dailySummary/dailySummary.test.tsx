@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
+import { buildTimeLimitAlertId } from '@/domain/dailyWork/listAlerts';
 import { HOUR_MS, MINUTE_MS } from '@/domain/farmTime';
-import { buildTimeLimitAlertId } from '@/domain/listAlerts';
 import {
   buildBox,
   buildCrab,

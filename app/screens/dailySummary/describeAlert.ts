@@ -1,8 +1,8 @@
 import { ACTIVITY_ICONS } from '@/app/shared/history/activityIcons';
 import type { IconName } from '@/components/AppIcon';
 import type { Tone } from '@/components/theme';
-import { findTargetDeviation } from '@/domain/classifyReading';
-import type { Alert, BoxAlert } from '@/domain/listAlerts';
+import type { Alert, BoxAlert } from '@/domain/dailyWork/listAlerts';
+import { findTargetDeviation } from '@/domain/water/classifyReading';
 import type { Formatter } from '@/locales/createFormatter';
 import { formatReading } from '@/locales/formatReading';
 import { i18n } from '@/locales/i18n';

@@ -6,8 +6,8 @@ import { SubmitBar } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ScrollBody } from '@/components/ScrollBody';
+import { useFarmAddition } from '@/context/api/useFarmList';
 import { useServices } from '@/context/ServicesProvider';
-import { useFarmAddition } from '@/context/useFarmList';
 import { findTimeZone } from '@/domain/timeZones';
 
 import { FarmFields, farmSchema } from './FarmFields';

@@ -11,8 +11,8 @@ import { ActionSheet } from '@/components/ActionSheet';
 import { FormTextField } from '@/components/FormTextField';
 import { InlineNotice } from '@/components/InlineNotice';
 import { SettingsRow } from '@/components/SettingsRow';
+import { useFarmSettings } from '@/context/api/useFarmSettings';
 import { useFarm } from '@/context/FarmProvider';
-import { useFarmSettings } from '@/context/useFarmSettings';
 import { LIMITS } from '@/domain/limits';
 
 const schema = object({ name: buildRequiredTextSchema(LIMITS.farmNameLength) });

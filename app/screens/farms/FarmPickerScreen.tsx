@@ -14,8 +14,8 @@ import { InlineNotice } from '@/components/InlineNotice';
 import { LoadingSkeleton } from '@/components/LoadingSkeleton';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SquareButton } from '@/components/SquareButton';
+import { useFarmList } from '@/context/api/useFarmList';
 import { useAccount } from '@/context/SessionProvider';
-import { useFarmList } from '@/context/useFarmList';
 import type { ScreenProps } from '@/types/navigation';
 
 import { FarmCard } from './FarmCard';

@@ -13,8 +13,8 @@ import { SettingsRow } from '@/components/SettingsRow';
 import { SettingsSection } from '@/components/SettingsSection';
 import { SwitchField } from '@/components/SwitchField';
 import { useColors } from '@/components/theme';
+import { useFarmSettings } from '@/context/api/useFarmSettings';
 import { useFarm } from '@/context/FarmProvider';
-import { useFarmSettings } from '@/context/useFarmSettings';
 
 import { DeleteFarmRow } from './DeleteFarmRow';
 import { FarmFields, farmSchema } from './FarmFields';

@@ -8,7 +8,7 @@ import { useForm } from '@/app/forms/useForm';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { FormTextField } from '@/components/FormTextField';
 import { ScrollBody } from '@/components/ScrollBody';
-import { useFarmAddition } from '@/context/useFarmList';
+import { useFarmAddition } from '@/context/api/useFarmList';
 import { INVITE_CODE_LENGTH, normalizeCode } from '@/domain/credentials';
 import { i18n } from '@/locales/i18n';
 

@@ -5,7 +5,7 @@ import { useAction } from '@/app/hooks/useAction';
 import { useSaveItems } from '@/app/hooks/useSaveItems';
 import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';
-import { buildIssueReference, type MergedIssue } from '@/domain/issues';
+import { buildIssueReference, type MergedIssue } from '@/domain/history/issues';
 import type { ItemDraft } from '@/types/queue';
 
 import { ResolutionSheet } from './ResolutionSheet';

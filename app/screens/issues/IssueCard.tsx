@@ -8,7 +8,7 @@ import { OutlinedCard } from '@/components/OutlinedCard';
 import { StatGrid } from '@/components/StatGrid';
 import { spacing, toneTokens, useToneColors } from '@/components/theme';
 import { useFormatter } from '@/context/useFormatter';
-import type { MergedIssue } from '@/domain/issues';
+import type { MergedIssue } from '@/domain/history/issues';
 
 export function IssueCard({ issue }: { issue: MergedIssue }) {
   const { t } = useTranslation();

@@ -9,8 +9,8 @@ import { ListRow } from '@/components/ListRow';
 import { LoadingSkeleton } from '@/components/LoadingSkeleton';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SectionHeader } from '@/components/SectionHeader';
+import { useIssue } from '@/context/api/useCrabHistory';
 import { useIsOffline } from '@/context/SessionProvider';
-import { useIssue } from '@/context/useCrabHistory';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
 import type { ScreenProps } from '@/types/navigation';
 

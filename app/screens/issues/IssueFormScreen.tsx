@@ -20,7 +20,7 @@ import { spacing } from '@/components/theme';
 import { useFarm } from '@/context/FarmProvider';
 import { useServices } from '@/context/ServicesProvider';
 import { useFormatter } from '@/context/useFormatter';
-import { SEVERITIES } from '@/domain/issues';
+import { SEVERITIES } from '@/domain/history/issues';
 import type { Box } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 

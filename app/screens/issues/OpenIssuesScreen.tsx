@@ -15,7 +15,7 @@ import { ThemedRefreshControl } from '@/components/ThemedRefreshControl';
 import { useBottomInset } from '@/components/useBottomInset';
 import { useFarm } from '@/context/FarmProvider';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
-import { listOpenIssues, SEVERITIES } from '@/domain/issues';
+import { listOpenIssues, SEVERITIES } from '@/domain/history/issues';
 import type { Severity } from '@/types/api';
 
 const SEVERITY_FILTERS = [undefined, ...[...SEVERITIES].reverse()];

@@ -8,7 +8,7 @@ import { useForm } from '@/app/forms/useForm';
 import { useSaveItems } from '@/app/hooks/useSaveItems';
 import { ActionSheet } from '@/components/ActionSheet';
 import { useFormatter } from '@/context/useFormatter';
-import { buildIssueReference, type MergedIssue } from '@/domain/issues';
+import { buildIssueReference, type MergedIssue } from '@/domain/history/issues';
 import type { ItemDraft } from '@/types/queue';
 
 import { buildIssueDateSchema } from './issueForms';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { EntryRow } from '@/app/shared/history/EntryRow';
 import { InlineNotice } from '@/components/InlineNotice';
-import type { MergedIssue } from '@/domain/issues';
+import type { MergedIssue } from '@/domain/history/issues';
 
 export function TreatmentList({ issue }: { issue: MergedIssue }) {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import { useSaveItems } from '@/app/hooks/useSaveItems';
 import { ActionSheet } from '@/components/ActionSheet';
 import { useFarm } from '@/context/FarmProvider';
 import { useFormatter } from '@/context/useFormatter';
-import { buildIssueReference, type MergedIssue } from '@/domain/issues';
+import { buildIssueReference, type MergedIssue } from '@/domain/history/issues';
 import { LIMITS } from '@/domain/limits';
 import type { ItemDraft } from '@/types/queue';
 

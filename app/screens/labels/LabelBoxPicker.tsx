@@ -9,8 +9,8 @@ import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';
 import { useFarm } from '@/context/FarmProvider';
-import { listRowSections } from '@/domain/boxSections';
 import { findById } from '@/domain/farmState';
+import { listRowSections } from '@/domain/layout/boxSections';
 
 type Props = { initialBoxIds: string[]; onConfirm(boxIds: string[]): void; onCancel(): void };
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useRowOptions } from '@/app/forms/useRowOptions';
 import { FieldRow } from '@/components/FieldRow';
 import { SelectField } from '@/components/SelectField';
-import { LABEL_FORMATS, type LabelFormat } from '@/domain/labelSheet';
+import { LABEL_FORMATS, type LabelFormat } from '@/domain/layout/labelSheet';
 import type { Row } from '@/types/api';
 
 const CHOSEN_BOXES = 'chosen';

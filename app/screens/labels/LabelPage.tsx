@@ -10,7 +10,7 @@ import {
   locateLabel,
   type Label,
   type SheetGeometry,
-} from '@/domain/labelSheet';
+} from '@/domain/layout/labelSheet';
 
 import { CUT_LINE_ALPHA, QUIET_ZONE_MODULE_COUNT } from './buildLabelHtml';
 

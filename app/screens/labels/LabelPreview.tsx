@@ -16,7 +16,7 @@ import { useFarm } from '@/context/FarmProvider';
 import { useServices } from '@/context/ServicesProvider';
 import { useFarmValue } from '@/context/useFarmValue';
 import { findById } from '@/domain/farmState';
-import { DEFAULT_LABEL_FORMAT, getSheetGeometry, type Label } from '@/domain/labelSheet';
+import { DEFAULT_LABEL_FORMAT, getSheetGeometry, type Label } from '@/domain/layout/labelSheet';
 import { splitIntoChunks } from '@/domain/splitIntoChunks';
 import { joinParts } from '@/locales/joinParts';
 import type { Row } from '@/types/api';

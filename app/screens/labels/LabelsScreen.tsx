@@ -6,9 +6,9 @@ import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { EmptyState } from '@/components/EmptyState';
 import { ScrollBody } from '@/components/ScrollBody';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
-import { buildBoxPayload } from '@/domain/boxPayload';
-import { listFarmBoxes } from '@/domain/boxSections';
 import { findById, listRowBoxes } from '@/domain/farmState';
+import { buildBoxPayload } from '@/domain/layout/boxPayload';
+import { listFarmBoxes } from '@/domain/layout/boxSections';
 import type { FarmState } from '@/types/farm';
 import type { ScreenProps, StackParams } from '@/types/navigation';
 

@@ -1,4 +1,4 @@
-import { getSheetGeometry, type Label } from '@/domain/labelSheet';
+import { getSheetGeometry, type Label } from '@/domain/layout/labelSheet';
 
 import { buildLabelHtml } from './buildLabelHtml';
 

@@ -9,7 +9,7 @@ import {
   PAGE_MARGIN,
   type Label,
   type SheetGeometry,
-} from '@/domain/labelSheet';
+} from '@/domain/layout/labelSheet';
 import { splitIntoChunks } from '@/domain/splitIntoChunks';
 
 export const QUIET_ZONE_MODULE_COUNT = 4;

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { Label, SheetGeometry } from '@/domain/labelSheet';
+import type { Label, SheetGeometry } from '@/domain/layout/labelSheet';
 import type { PrintJob } from '@/services/device/DeviceServices';
 
 import { buildLabelHtml } from './buildLabelHtml';

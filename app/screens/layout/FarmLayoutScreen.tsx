@@ -15,8 +15,8 @@ import { ActionButton } from '@/components/ActionButton';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/FloatingButton';
 import { spacing } from '@/components/theme';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
-import { ALL_BOXES, type BoxFilter } from '@/domain/boxSections';
 import { findById } from '@/domain/farmState';
+import { ALL_BOXES, type BoxFilter } from '@/domain/layout/boxSections';
 
 import { LayoutToolbar } from './LayoutToolbar';
 import { NoMatchState } from './NoMatchState';

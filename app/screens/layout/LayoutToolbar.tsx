@@ -7,7 +7,12 @@ import { FilterChip } from '@/components/FilterChip';
 import { SquareButton } from '@/components/SquareButton';
 import { SCREEN_PADDING, spacing, useColors } from '@/components/theme';
 import { useFarm } from '@/context/FarmProvider';
-import { ALL_BOXES, countBoxesByFilter, EMPTY_BOXES, type BoxFilter } from '@/domain/boxSections';
+import {
+  ALL_BOXES,
+  countBoxesByFilter,
+  EMPTY_BOXES,
+  type BoxFilter,
+} from '@/domain/layout/boxSections';
 
 type Props = {
   filter: BoxFilter;

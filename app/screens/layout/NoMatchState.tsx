@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
 import { useFarm } from '@/context/FarmProvider';
-import type { BoxFilter } from '@/domain/boxSections';
 import { findById } from '@/domain/farmState';
+import type { BoxFilter } from '@/domain/layout/boxSections';
 
 type Props = { filter: BoxFilter; onClearFilter(): void };
 

@@ -5,8 +5,13 @@ import { BoxSectionList, type BoxSectionListOptions } from '@/app/shared/boxGrid
 import { useColors, withAlpha } from '@/components/theme';
 import { useContentWidth } from '@/components/useContentWidth';
 import { useFarm } from '@/context/FarmProvider';
-import { ALL_BOXES, getRowSection, matchesFilter, type BoxFilter } from '@/domain/boxSections';
 import { findById, findInitialStatus } from '@/domain/farmState';
+import {
+  ALL_BOXES,
+  getRowSection,
+  matchesFilter,
+  type BoxFilter,
+} from '@/domain/layout/boxSections';
 import type { Box } from '@/types/api';
 
 import { OverviewBlock } from './OverviewBlock';

@@ -10,7 +10,7 @@ import { IconCircle } from '@/components/IconCircle';
 import { InlineNotice } from '@/components/InlineNotice';
 import { ListRow } from '@/components/ListRow';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
-import { summarizeRow } from '@/domain/boxSections';
+import { summarizeRow } from '@/domain/layout/boxSections';
 import type { Row } from '@/types/api';
 
 type RowAction = {

@@ -5,7 +5,7 @@ import { bandTones } from '@/components/BandBadge';
 import { ToneBadge } from '@/components/ToneBadge';
 import { useFarm } from '@/context/FarmProvider';
 import { useNow } from '@/context/useNow';
-import { findSystemState } from '@/domain/waterState';
+import { findSystemState } from '@/domain/water/waterState';
 import { formatReading } from '@/locales/formatReading';
 import { joinParts } from '@/locales/joinParts';
 

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { useFarm } from '@/context/FarmProvider';
+import { findById } from '@/domain/farmState';
 import {
   ALL_BOXES,
   EMPTY_BOXES,
@@ -8,8 +9,7 @@ import {
   listRowSections,
   matchesFilter,
   type BoxFilter,
-} from '@/domain/boxSections';
-import { findById } from '@/domain/farmState';
+} from '@/domain/layout/boxSections';
 
 /** Holds the layout's filter and returns the rows that it leaves. */
 export function useLayoutSections() {

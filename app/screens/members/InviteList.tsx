@@ -4,8 +4,8 @@ import { QueryState } from '@/app/shell/QueryState';
 import { AppText } from '@/components/AppText';
 import { SettingsRow } from '@/components/SettingsRow';
 import { SettingsSection } from '@/components/SettingsSection';
+import { useInvites } from '@/context/api/useMembers';
 import { useFormatter } from '@/context/useFormatter';
-import { useInvites } from '@/context/useMembers';
 import type { Invite } from '@/types/api';
 
 type Props = { onPressInvite(invite: Invite): void };

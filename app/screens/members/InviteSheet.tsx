@@ -9,10 +9,10 @@ import { ActionSheet } from '@/components/ActionSheet';
 import { AppText } from '@/components/AppText';
 import { ButtonRow } from '@/components/ButtonRow';
 import { MAX_HEADER_FONT_SCALE, radius, spacing } from '@/components/theme';
+import { useMemberWrites } from '@/context/api/useMembers';
 import { useFarm } from '@/context/FarmProvider';
 import { useServices } from '@/context/ServicesProvider';
 import { useFormatter } from '@/context/useFormatter';
-import { useMemberWrites } from '@/context/useMembers';
 import type { Invite } from '@/types/api';
 
 type Props = { invite: Invite; onClose(): void };

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirmedAction } from '@/app/hooks/useConfirmedAction';
 import { ActionButton } from '@/components/ActionButton';
+import { useMemberWrites } from '@/context/api/useMembers';
 import { useFarm } from '@/context/FarmProvider';
 import { useQueueItems } from '@/context/SessionProvider';
-import { useMemberWrites } from '@/context/useMembers';
-import { isPending } from '@/domain/queueItems';
+import { isPending } from '@/domain/queue/queueItems';
 
 export function LeaveFarmButton() {
   const { t } = useTranslation();

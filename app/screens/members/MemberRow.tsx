@@ -8,10 +8,10 @@ import { InitialsAvatar } from '@/components/InitialsAvatar';
 import { ListRow } from '@/components/ListRow';
 import { SettingsRow } from '@/components/SettingsRow';
 import { ToneBadge } from '@/components/ToneBadge';
+import { useMemberWrites } from '@/context/api/useMembers';
 import { useIsOwner } from '@/context/FarmProvider';
 import { useSession } from '@/context/SessionProvider';
 import { useFormatter } from '@/context/useFormatter';
-import { useMemberWrites } from '@/context/useMembers';
 import type { Member } from '@/types/api';
 
 export function MemberRow({ member }: { member: Member }) {

@@ -9,8 +9,8 @@ import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SettingsSection } from '@/components/SettingsSection';
+import { useMembers, useMemberWrites } from '@/context/api/useMembers';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
-import { useMembers, useMemberWrites } from '@/context/useMembers';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
 import type { Invite } from '@/types/api';
 

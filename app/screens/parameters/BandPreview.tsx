@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { InlineNotice } from '@/components/InlineNotice';
 import { LoadingSkeleton } from '@/components/LoadingSkeleton';
-import { useBandLimits } from '@/context/useWaterSettings';
+import { useBandLimits } from '@/context/api/useWaterSettings';
 import type { Targets } from '@/types/api';
 
 import { BandScale } from './BandScale';

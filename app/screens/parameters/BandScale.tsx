@@ -6,7 +6,7 @@ import { BandBadge, bandTones } from '@/components/BandBadge';
 import { InlineNotice } from '@/components/InlineNotice';
 import { OutlinedCard } from '@/components/OutlinedCard';
 import { spacing, toneTokens, useColors } from '@/components/theme';
-import type { Band, BandLimits } from '@/domain/classifyReading';
+import type { Band, BandLimits } from '@/domain/water/classifyReading';
 import { formatNumber } from '@/locales/formatNumber';
 import { formatLimits } from '@/locales/formatReading';
 import { i18n } from '@/locales/i18n';

@@ -7,7 +7,7 @@ import { useFeedback } from '@/app/hooks/useFeedback';
 import { OwnerSettingNotice } from '@/app/shell/OwnerSettingNotice';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
 import { ScrollBody } from '@/components/ScrollBody';
-import { useWaterSettings } from '@/context/useWaterSettings';
+import { useWaterSettings } from '@/context/api/useWaterSettings';
 import type { WaterParameter } from '@/types/api';
 
 import { ParameterFields } from './ParameterFields';

@@ -6,8 +6,8 @@ import { FilterChip } from '@/components/FilterChip';
 import { InlineNotice } from '@/components/InlineNotice';
 import { LoadingSkeleton } from '@/components/LoadingSkeleton';
 import { MIN_TOUCH_SIZE } from '@/components/theme';
+import { useParameterPresets } from '@/context/api/useWaterSettings';
 import { useFarm } from '@/context/FarmProvider';
-import { useParameterPresets } from '@/context/useWaterSettings';
 import type { WaterParameterInput } from '@/types/api';
 
 type Props = { selectedType: string; onSelect: (preset: WaterParameterInput) => void };

@@ -6,10 +6,10 @@ import { TabScreenFrame } from '@/app/shell/TabScreenFrame';
 import { FilterChip } from '@/components/FilterChip';
 import { ScrollBody } from '@/components/ScrollBody';
 import { spacing } from '@/components/theme';
+import type { ProductionSelection, WaterSelection } from '@/context/api/useReports';
 import { useFarm } from '@/context/FarmProvider';
 import { useFarmDay } from '@/context/useFarmDay';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
-import type { ProductionSelection, WaterSelection } from '@/context/useReports';
 import { listActive } from '@/domain/farmState';
 
 import { ProductionExportButton } from './production/ProductionExportButton';

@@ -5,7 +5,7 @@ import { LineChart } from 'react-native-chart-kit/v2';
 
 import { useColors, withAlpha } from '@/components/theme';
 import { CHART_FONT_SIZE, useChartTheme } from '@/components/useChartTheme';
-import { computeValueRange, findTargetRange } from '@/domain/chartScale';
+import { computeValueRange, findTargetRange } from '@/domain/water/chartScale';
 import { formatNumber } from '@/locales/formatNumber';
 import { formatTarget } from '@/locales/formatReading';
 import type { ReportBucket, ReportPeriod, WaterParameter } from '@/types/api';

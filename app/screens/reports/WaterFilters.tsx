@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldRow } from '@/components/FieldRow';
 import { SelectField } from '@/components/SelectField';
+import type { WaterSelection } from '@/context/api/useReports';
 import { useFarm } from '@/context/FarmProvider';
-import type { WaterSelection } from '@/context/useReports';
 import { listActive } from '@/domain/farmState';
 import type { WaterSystem } from '@/types/api';
 

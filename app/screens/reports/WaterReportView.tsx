@@ -5,10 +5,10 @@ import { QueryState } from '@/app/shell/QueryState';
 import { EmptyState } from '@/components/EmptyState';
 import { InlineNotice } from '@/components/InlineNotice';
 import { StatGrid } from '@/components/StatGrid';
+import { useWaterReport, type WaterSelection } from '@/context/api/useReports';
 import { useFarm } from '@/context/FarmProvider';
-import { useWaterReport, type WaterSelection } from '@/context/useReports';
 import { findById } from '@/domain/farmState';
-import { isPending } from '@/domain/queueItems';
+import { isPending } from '@/domain/queue/queueItems';
 import type { PeriodSelection } from '@/domain/reportPeriod';
 import type { ReportSummary } from '@/types/api';
 

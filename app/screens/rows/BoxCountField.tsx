@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { buildNumberSchema, validateNumber, type NumberRules } from '@/app/forms/fieldSchemas';
 import { FormTextField } from '@/components/FormTextField';
 import { useFarm } from '@/context/FarmProvider';
-import { findNextBoxNumber, formatBoxCode } from '@/domain/boxCodes';
+import { findNextBoxNumber, formatBoxCode } from '@/domain/layout/boxCodes';
 import { LIMITS } from '@/domain/limits';
 import { toOptionalNumber } from '@/domain/parseDecimal';
 

@@ -6,7 +6,7 @@ import { SubmitButton } from '@/app/forms/SubmitBar';
 import { useForm } from '@/app/forms/useForm';
 import { useFeedback } from '@/app/hooks/useFeedback';
 import { ActionSheet } from '@/components/ActionSheet';
-import { useRowWrites } from '@/context/useRowWrites';
+import { useRowWrites } from '@/context/api/useRowWrites';
 import { toOptionalNumber } from '@/domain/parseDecimal';
 import type { Row } from '@/types/api';
 

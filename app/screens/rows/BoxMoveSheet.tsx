@@ -8,8 +8,8 @@ import { useRowOptions } from '@/app/forms/useRowOptions';
 import { useFeedback } from '@/app/hooks/useFeedback';
 import { ActionSheet } from '@/components/ActionSheet';
 import { SelectField } from '@/components/SelectField';
+import { useRowWrites } from '@/context/api/useRowWrites';
 import { useFarm } from '@/context/FarmProvider';
-import { useRowWrites } from '@/context/useRowWrites';
 import { findById } from '@/domain/farmState';
 
 const schema = object({ rowId: string().required(() => describeFieldError('required')) });

@@ -6,8 +6,8 @@ import { describeFieldError } from '@/app/forms/describeError';
 import { useConfirmedAction } from '@/app/hooks/useConfirmedAction';
 import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';
+import { useRowWrites } from '@/context/api/useRowWrites';
 import { useFarm } from '@/context/FarmProvider';
-import { useRowWrites } from '@/context/useRowWrites';
 import type { Row } from '@/types/api';
 
 import { BoxCreationSheet } from './BoxCreationSheet';

@@ -15,8 +15,8 @@ import { SquareButton } from '@/components/SquareButton';
 import { SCREEN_PADDING, spacing } from '@/components/theme';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
 import { useServices } from '@/context/ServicesProvider';
-import { getRowSection } from '@/domain/boxSections';
 import { findById, listRowBoxes } from '@/domain/farmState';
+import { getRowSection } from '@/domain/layout/boxSections';
 import type { ScreenProps } from '@/types/navigation';
 
 import { RowBoxesFooter } from './RowBoxesFooter';

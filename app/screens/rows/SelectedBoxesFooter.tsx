@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmedAction } from '@/app/hooks/useConfirmedAction';
 import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';
-import { useRowWrites } from '@/context/useRowWrites';
+import { useRowWrites } from '@/context/api/useRowWrites';
 import { LIMITS } from '@/domain/limits';
 import type { Box } from '@/types/api';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
-import { buildBoxPayload } from '@/domain/boxPayload';
+import { buildBoxPayload } from '@/domain/layout/boxPayload';
 import type { PermissionState } from '@/services/device/DeviceServices';
 import { createFakeApi } from '@/test/fakeApi/createFakeApi';
 import { buildBox, buildCrab, buildSnapshot, FARM_ID } from '@/test/helpers/builders';

@@ -11,10 +11,10 @@ import { useSession } from '@/context/SessionProvider';
 import { useFarmDay } from '@/context/useFarmDay';
 import { useFormatter } from '@/context/useFormatter';
 import { useLastFeedAmount } from '@/context/useLastFeedAmount';
-import { buildActivityDrafts } from '@/domain/buildActivityDrafts';
+import { buildActivityDrafts } from '@/domain/dailyWork/buildActivityDrafts';
+import { isFedSince } from '@/domain/dailyWork/feeding';
 import { findById } from '@/domain/farmState';
 import { MINUTE_MS } from '@/domain/farmTime';
-import { isFedSince } from '@/domain/feeding';
 import type { Box } from '@/types/api';
 import type { ItemDraft } from '@/types/queue';
 

@@ -13,7 +13,7 @@ import { SettingsSection } from '@/components/SettingsSection';
 import { useFarm } from '@/context/FarmProvider';
 import { useAccount, useQueueItems } from '@/context/SessionProvider';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
-import { isPending, isRejected } from '@/domain/queueItems';
+import { isPending, isRejected } from '@/domain/queue/queueItems';
 import { joinParts } from '@/locales/joinParts';
 
 import { FarmSections } from './FarmSections';

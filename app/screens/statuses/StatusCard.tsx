@@ -5,8 +5,8 @@ import { ColorDot } from '@/components/ColorDot';
 import { ListRow, type ListRowProps } from '@/components/ListRow';
 import { spacing } from '@/components/theme';
 import { useFarm } from '@/context/FarmProvider';
+import { splitTimeLimit } from '@/domain/dailyWork/timeLimitUnits';
 import { findInitialStatus } from '@/domain/farmState';
-import { splitTimeLimit } from '@/domain/timeLimitUnits';
 import { joinParts } from '@/locales/joinParts';
 import type { CrabStatus } from '@/types/api';
 

@@ -11,8 +11,8 @@ import { ColorDot } from '@/components/ColorDot';
 import { FormTextField } from '@/components/FormTextField';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SwitchField } from '@/components/SwitchField';
+import { useStatusWrites } from '@/context/api/useStatusWrites';
 import { useFarm } from '@/context/FarmProvider';
-import { useStatusWrites } from '@/context/useStatusWrites';
 import { findById } from '@/domain/farmState';
 import type { ScreenProps } from '@/types/navigation';
 

@@ -9,7 +9,7 @@ import { useFeedback } from '@/app/hooks/useFeedback';
 import { ActionSheet } from '@/components/ActionSheet';
 import { SettingsRow } from '@/components/SettingsRow';
 import { SquareButton } from '@/components/SquareButton';
-import { useStatusWrites } from '@/context/useStatusWrites';
+import { useStatusWrites } from '@/context/api/useStatusWrites';
 import type { CrabStatus } from '@/types/api';
 
 export function StatusMenu({ status }: { status: CrabStatus }) {

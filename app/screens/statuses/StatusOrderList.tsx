@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@/app/hooks/useAction';
 import { AppText } from '@/components/AppText';
 import { SquareButton } from '@/components/SquareButton';
-import { useStatusWrites } from '@/context/useStatusWrites';
+import { useStatusWrites } from '@/context/api/useStatusWrites';
 import { reorderIds } from '@/domain/reorderIds';
 import type { CrabStatus } from '@/types/api';
 

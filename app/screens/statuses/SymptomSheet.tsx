@@ -9,8 +9,8 @@ import { useForm } from '@/app/forms/useForm';
 import { useFeedback } from '@/app/hooks/useFeedback';
 import { ActionSheet } from '@/components/ActionSheet';
 import { FormTextField } from '@/components/FormTextField';
+import { useStatusWrites } from '@/context/api/useStatusWrites';
 import { useFarm } from '@/context/FarmProvider';
-import { useStatusWrites } from '@/context/useStatusWrites';
 import { LIMITS } from '@/domain/limits';
 
 type Props = {

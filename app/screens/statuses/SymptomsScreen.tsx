@@ -13,9 +13,9 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SquareButton } from '@/components/SquareButton';
+import { useStatusWrites } from '@/context/api/useStatusWrites';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
-import { useStatusWrites } from '@/context/useStatusWrites';
 
 import { SymptomSheet } from './SymptomSheet';
 

@@ -7,7 +7,7 @@ import { FieldFrame } from '@/components/FieldFrame';
 import { FormTextField } from '@/components/FormTextField';
 import { SelectableRow } from '@/components/SelectableRow';
 import { SwitchField } from '@/components/SwitchField';
-import type { TimeLimitUnit } from '@/domain/timeLimitUnits';
+import type { TimeLimitUnit } from '@/domain/dailyWork/timeLimitUnits';
 import type { TimeLimitBasis } from '@/types/api';
 
 import type { StatusFormValues } from './statusFormValues';

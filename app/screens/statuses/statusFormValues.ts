@@ -2,9 +2,13 @@ import { object, string } from 'yup';
 
 import { buildNumberSchema, buildRequiredTextSchema } from '@/app/forms/fieldSchemas';
 import { statusPalette } from '@/components/theme';
+import {
+  MINUTES_BY_UNIT,
+  splitTimeLimit,
+  type TimeLimitUnit,
+} from '@/domain/dailyWork/timeLimitUnits';
 import { LIMITS } from '@/domain/limits';
 import { toOptionalNumber } from '@/domain/parseDecimal';
-import { MINUTES_BY_UNIT, splitTimeLimit, type TimeLimitUnit } from '@/domain/timeLimitUnits';
 import type { CrabStatus, CrabStatusInput, TimeLimitBasis } from '@/types/api';
 
 export type StatusFormValues = {

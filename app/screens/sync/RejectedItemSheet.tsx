@@ -5,7 +5,7 @@ import { ActionButton } from '@/components/ActionButton';
 import { ActionSheet } from '@/components/ActionSheet';
 import { InlineNotice } from '@/components/InlineNotice';
 import { useAccount, useQueueItems } from '@/context/SessionProvider';
-import { listDependentItems } from '@/domain/queueItems';
+import { listDependentItems } from '@/domain/queue/queueItems';
 import type { QueueItem } from '@/types/queue';
 
 import { RejectedItemCard } from './RejectedItemCard';

@@ -14,7 +14,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { SCREEN_PADDING, spacing } from '@/components/theme';
 import { useBottomInset } from '@/components/useBottomInset';
 import { useQueueItems, useSession } from '@/context/SessionProvider';
-import { isPending, isRejected, mapParentItems } from '@/domain/queueItems';
+import { isPending, isRejected, mapParentItems } from '@/domain/queue/queueItems';
 import type { QueueItem } from '@/types/queue';
 
 import { describeRejection } from './describeRejection';

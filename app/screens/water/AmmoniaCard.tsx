@@ -6,9 +6,9 @@ import { InlineNotice } from '@/components/InlineNotice';
 import { spacing } from '@/components/theme';
 import { useFarm } from '@/context/FarmProvider';
 import { useFormatter } from '@/context/useFormatter';
-import { classifyReading, isOutsideTarget } from '@/domain/classifyReading';
-import { estimateAmmonia, UNIONISED_AMMONIA } from '@/domain/estimateAmmonia';
-import type { SystemState } from '@/domain/waterState';
+import { classifyReading, isOutsideTarget } from '@/domain/water/classifyReading';
+import { estimateAmmonia, UNIONISED_AMMONIA } from '@/domain/water/estimateAmmonia';
+import type { SystemState } from '@/domain/water/waterState';
 import { formatReading, formatTarget } from '@/locales/formatReading';
 import { joinParts } from '@/locales/joinParts';
 

@@ -6,8 +6,8 @@ import { AppText } from '@/components/AppText';
 import { BandBadge } from '@/components/BandBadge';
 import { spacing } from '@/components/theme';
 import { useFormatter } from '@/context/useFormatter';
-import { findAdvice } from '@/domain/classifyReading';
-import type { ParameterState } from '@/domain/waterState';
+import { findAdvice } from '@/domain/water/classifyReading';
+import type { ParameterState } from '@/domain/water/waterState';
 import { formatReading, formatTarget } from '@/locales/formatReading';
 import { joinParts } from '@/locales/joinParts';
 

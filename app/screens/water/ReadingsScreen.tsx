@@ -10,12 +10,12 @@ import { ActionButton } from '@/components/ActionButton';
 import { EmptyState } from '@/components/EmptyState';
 import { SCREEN_PADDING, spacing } from '@/components/theme';
 import { ThemedRefreshControl } from '@/components/ThemedRefreshControl';
+import { useReadings } from '@/context/api/useReadings';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
 import { useAccount } from '@/context/SessionProvider';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
-import { useReadings } from '@/context/useReadings';
 import { findById } from '@/domain/farmState';
-import { canVoidReading } from '@/domain/mergeReadings';
+import { canVoidReading } from '@/domain/water/mergeReadings';
 import { formatTarget } from '@/locales/formatReading';
 import type { ScreenProps } from '@/types/navigation';
 

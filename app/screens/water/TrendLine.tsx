@@ -3,8 +3,8 @@ import Svg, { Circle, Polyline, Rect } from 'react-native-svg';
 
 import { bandTones } from '@/components/BandBadge';
 import { useColors, useToneColors } from '@/components/theme';
-import { computeValueRange, findTargetRange } from '@/domain/chartScale';
-import type { ReadingState } from '@/domain/waterState';
+import { computeValueRange, findTargetRange } from '@/domain/water/chartScale';
+import type { ReadingState } from '@/domain/water/waterState';
 
 const WIDTH = 132;
 const HEIGHT = 40;

@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { BandBadge, bandTones } from '@/components/BandBadge';
 import { OutlinedCard } from '@/components/OutlinedCard';
 import { spacing, useToneColors } from '@/components/theme';
-import { isOutsideTarget, type Band } from '@/domain/classifyReading';
+import { isOutsideTarget, type Band } from '@/domain/water/classifyReading';
 import { formatNumber } from '@/locales/formatNumber';
 import type { WaterParameter } from '@/types/api';
 

@@ -11,7 +11,7 @@ import { ScrollBody } from '@/components/ScrollBody';
 import { useFarm, useIsOwner } from '@/context/FarmProvider';
 import { useNow } from '@/context/useNow';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
-import { listParameterStates, listSystemStates } from '@/domain/waterState';
+import { listParameterStates, listSystemStates } from '@/domain/water/waterState';
 import type { TabParams } from '@/types/navigation';
 
 import { AmmoniaCard } from './AmmoniaCard';

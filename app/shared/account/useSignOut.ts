@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmedAction } from '@/app/hooks/useConfirmedAction';
 import { useServices } from '@/context/ServicesProvider';
 import { useSession } from '@/context/SessionProvider';
-import { isPending } from '@/domain/queueItems';
+import { isPending } from '@/domain/queue/queueItems';
 
 /** Returns a function that asks for confirmation, naming any pending items, and signs out. */
 export function useSignOut() {

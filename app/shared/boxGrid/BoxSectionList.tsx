@@ -6,7 +6,7 @@ import { SCREEN_PADDING } from '@/components/theme';
 import { ThemedRefreshControl } from '@/components/ThemedRefreshControl';
 import { useBottomInset } from '@/components/useBottomInset';
 import { usePullToRefresh } from '@/context/usePullToRefresh';
-import type { BoxSection } from '@/domain/boxSections';
+import type { BoxSection } from '@/domain/layout/boxSections';
 import { splitIntoChunks } from '@/domain/splitIntoChunks';
 
 type ListItem = { type: 'header' | 'chunk'; key: string; sectionId: string; boxIds: string[] };

@@ -5,7 +5,7 @@ import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { PressTarget } from '@/components/PressTarget';
 import { radius, STATUS_FILL_ALPHA, withAlpha } from '@/components/theme';
-import { splitBoxCode } from '@/domain/boxCodes';
+import { splitBoxCode } from '@/domain/layout/boxCodes';
 
 import { formatTileName, type Tile } from './describeTile';
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { SectionHeader } from '@/components/SectionHeader';
 import { useFarm } from '@/context/FarmProvider';
-import type { BoxSection } from '@/domain/boxSections';
 import { findById } from '@/domain/farmState';
+import type { BoxSection } from '@/domain/layout/boxSections';
 
 import type { BoxSelection } from './useBoxSelection';
 

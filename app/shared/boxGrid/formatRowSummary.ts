@@ -1,4 +1,4 @@
-import { summarizeRow } from '@/domain/boxSections';
+import { summarizeRow } from '@/domain/layout/boxSections';
 import { i18n } from '@/locales/i18n';
 import type { FarmState } from '@/types/farm';
 

@@ -9,7 +9,7 @@ import { useFarm } from '@/context/FarmProvider';
 import { useServices } from '@/context/ServicesProvider';
 import { useBoxResolver } from '@/context/useBoxResolver';
 import { usePermission } from '@/context/usePermission';
-import { buildBoxPayload } from '@/domain/boxPayload';
+import { buildBoxPayload } from '@/domain/layout/boxPayload';
 import type { Box } from '@/types/api';
 
 import { BoxSearchList } from './BoxSearchList';

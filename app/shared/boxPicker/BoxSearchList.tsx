@@ -12,9 +12,9 @@ import { SCREEN_PADDING, spacing, useColors } from '@/components/theme';
 import { ToneBadge } from '@/components/ToneBadge';
 import { useBottomInset } from '@/components/useBottomInset';
 import { useFarm } from '@/context/FarmProvider';
-import { listFarmBoxes } from '@/domain/boxSections';
 import { findById } from '@/domain/farmState';
-import { searchBoxes } from '@/domain/searchBoxes';
+import { listFarmBoxes } from '@/domain/layout/boxSections';
+import { searchBoxes } from '@/domain/layout/searchBoxes';
 import type { Box } from '@/types/api';
 
 type Props = {

@@ -19,7 +19,7 @@ import { InlineNotice } from '@/components/InlineNotice';
 import { useFarm } from '@/context/FarmProvider';
 import { useFormatter } from '@/context/useFormatter';
 import { useLastFeedAmount } from '@/context/useLastFeedAmount';
-import { buildActivityDrafts } from '@/domain/buildActivityDrafts';
+import { buildActivityDrafts } from '@/domain/dailyWork/buildActivityDrafts';
 import { LIMITS } from '@/domain/limits';
 import { toOptionalNumber } from '@/domain/parseDecimal';
 import type { ActivityType, Box } from '@/types/api';

@@ -9,7 +9,7 @@ import { PressTarget } from '@/components/PressTarget';
 import { spacing } from '@/components/theme';
 import { ToneBadge } from '@/components/ToneBadge';
 import { useFormatter } from '@/context/useFormatter';
-import type { MergedEntry } from '@/domain/timeline';
+import type { MergedEntry } from '@/domain/history/timeline';
 import { joinParts } from '@/locales/joinParts';
 
 import type { EntryDescription } from './describeEntry';

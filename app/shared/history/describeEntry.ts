@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/AppIcon';
 import type { Tone } from '@/components/theme';
-import { toTimelineEntries, type EntryContent } from '@/domain/toTimelineEntries';
+import { toTimelineEntries, type EntryContent } from '@/domain/history/toTimelineEntries';
 import { formatNumber } from '@/locales/formatNumber';
 import { i18n } from '@/locales/i18n';
 import type { ActivityType } from '@/types/api';

@@ -7,7 +7,7 @@ import { AppText } from '@/components/AppText';
 import { OutlinedCard } from '@/components/OutlinedCard';
 import { spacing } from '@/components/theme';
 import { useFormatter } from '@/context/useFormatter';
-import type { MergedIssue } from '@/domain/issues';
+import type { MergedIssue } from '@/domain/history/issues';
 import { joinParts } from '@/locales/joinParts';
 
 import { formatTreatmentCount } from './formatTreatmentCount';

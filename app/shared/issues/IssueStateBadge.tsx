@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ToneBadge } from '@/components/ToneBadge';
-import type { MergedIssue } from '@/domain/issues';
+import type { MergedIssue } from '@/domain/history/issues';
 
 export function IssueStateBadge({ issue }: { issue: MergedIssue }) {
   const { t } = useTranslation();

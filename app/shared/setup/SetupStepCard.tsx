@@ -8,7 +8,7 @@ import type { IconName } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { radius, spacing } from '@/components/theme';
 import { useFarm } from '@/context/FarmProvider';
-import type { SetupStep } from '@/domain/findSetupStep';
+import type { SetupStep } from '@/domain/layout/findSetupStep';
 
 const STEP_ICONS: Record<SetupStep, IconName> = {
   labels: 'qrcode',

@@ -1,6 +1,6 @@
 import { useFarm } from '@/context/FarmProvider';
 import { useFarmValue } from '@/context/useFarmValue';
-import { findSetupStep, type SetupStep } from '@/domain/findSetupStep';
+import { findSetupStep, type SetupStep } from '@/domain/layout/findSetupStep';
 
 /** Returns a new owner's next step, and a function that marks a step as done or skipped. */
 export function useSetupStep() {

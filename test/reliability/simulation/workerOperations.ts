@@ -1,6 +1,6 @@
 import type { Random } from '@/dev/demo/createRandom';
-import { applyCorrection, readCorrection } from '@/domain/itemCorrection';
-import { isRejected } from '@/domain/queueItems';
+import { applyCorrection, readCorrection } from '@/domain/queue/itemCorrection';
+import { isRejected } from '@/domain/queue/queueItems';
 
 import type { Phone } from '../support/Phone';
 import type { Ledger } from './assertLedgerMatchesDatabase';

@@ -3,7 +3,7 @@ import axios, { type AxiosAdapter } from 'axios';
 import type { Account } from '@/dev/backend/accounts';
 import { createClientAddress } from '@/dev/backend/apiClient';
 import { waitUntil } from '@/dev/backend/waitUntil';
-import { isRejected } from '@/domain/queueItems';
+import { isRejected } from '@/domain/queue/queueItems';
 import { createServices, type Services } from '@/services/createServices';
 import type { OpenSocket } from '@/services/sync/createLiveUpdates';
 import type { SqliteConnection } from '@/storage/SqliteConnection';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/app/hooks/useAction';
+import { useReportExports, type ProductionSelection } from '@/context/api/useReports';
 import { useFarm } from '@/context/FarmProvider';
-import { useReportExports, type ProductionSelection } from '@/context/useReports';
 import { getPeriodLabel } from '@/domain/reportPeriod';
 
 import { ExportButton } from '../ExportButton';

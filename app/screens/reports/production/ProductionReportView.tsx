@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryState } from '@/app/shell/QueryState';
 import { EmptyState } from '@/components/EmptyState';
-import { useProductionReport, type ProductionSelection } from '@/context/useReports';
+import { useProductionReport, type ProductionSelection } from '@/context/api/useReports';
 import type { PeriodSelection } from '@/domain/reportPeriod';
 import type { ProductionReport } from '@/types/api';
 
