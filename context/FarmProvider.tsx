@@ -36,7 +36,9 @@ function useQueryRefresh({ farm, revision }: FarmState) {
 
   useEffect(() => {
     if (isMounted.current && !isOffline) {
-      void queryClient.invalidateQueries({ queryKey: buildFarmQueryKey(farm.id) });
+      // On a busy farm, restarting a slow request at each change would never let it finish.
+      const options = { cancelRefetch: false };
+      void queryClient.invalidateQueries({ queryKey: buildFarmQueryKey(farm.id) }, options);
     }
     isMounted.current = true;
   }, [queryClient, farm.id, revision, isOffline]);

@@ -10,17 +10,24 @@ type Props = Omit<ComponentProps<typeof ScreenFrame>, 'header'> & {
   title: string;
   subtitle?: string;
   actions?: ReactNode;
+  /** Replaces leaving the screen, for a step within it. */
+  onBack?(): void;
 };
 
 /** The frame of a pushed screen for a signed-in user. */
-export function StackScreenFrame({ title, subtitle, actions, ...frameProps }: Props) {
+export function StackScreenFrame({ title, subtitle, actions, onBack, ...frameProps }: Props) {
   const navigation = useNavigation();
-  const onBack = navigation.canGoBack() ? navigation.goBack : undefined;
+  const goBack = navigation.canGoBack() ? navigation.goBack : undefined;
 
   return (
     <ScreenFrame
       header={
-        <ScreenTitleBar title={title} subtitle={subtitle} actions={actions} onBack={onBack} />
+        <ScreenTitleBar
+          title={title}
+          subtitle={subtitle}
+          actions={actions}
+          onBack={onBack ?? goBack}
+        />
       }
       banner={<SyncBanner />}
       {...frameProps}

@@ -1,7 +1,7 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import { buildFarmQueryKey, useFarm } from '@/context/FarmProvider';
 import { useServices } from '@/context/ServicesProvider';
@@ -15,7 +15,7 @@ const MAX_COPY_COUNT = 200;
 /** `revision` is the farm's revision before the request, so `reply` is at least that recent. */
 type LoadedPage<Reply> = { reply: Reply; revision: number; loadedAt: string };
 
-/** `signal` aborts when a later request replaces this one. */
+/** `signal` aborts when the reply is no longer needed. */
 type FetchReply<Reply> = (api: ApiClient, farmId: string, signal: AbortSignal) => Promise<Reply>;
 
 type FetchPage<Reply> = (
@@ -51,7 +51,8 @@ export function usePagedFarmQuery<Reply>(
   const session = useSession();
   const isOffline = useIsOffline();
   const isFocused = useIsFocused();
-  const farmId = useFarm().farm.id;
+  const state = useFarm();
+  const farmId = state.farm.id;
   const values = session.getFarmValues(farmId);
   const copyKey = COPY_KEY_PREFIX + JSON.stringify(key);
 
@@ -89,6 +90,14 @@ export function usePagedFarmQuery<Reply>(
   );
   const pages = useMemo(() => loadedPages?.map((page) => page.reply), [loadedPages]);
   const firstPage = loadedPages?.[0];
+
+  // A change that arrived during the request is not in its reply.
+  const { refetch } = remote;
+  const isOutdated = (firstPage?.revision ?? Infinity) < state.revision;
+  const shouldReload = isOutdated && isFocused && !isUnavailable && !remote.isFetching;
+  useEffect(() => {
+    if (shouldReload) void refetch();
+  }, [shouldReload, refetch, firstPage]);
 
   return {
     pages,

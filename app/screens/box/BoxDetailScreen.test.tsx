@@ -38,6 +38,22 @@ function buildEntry(id: string, fields: Partial<TimelineEntry> = {}): TimelineEn
 }
 
 describe('box detail', () => {
+  it("shows another phone's entry that arrived while the timeline was loading", async () => {
+    const { api, session } = await renderApp({ snapshot: buildSnapshot({ boxes }) });
+    const finishLoading = api.delay('/farms/{farmId}/timeline');
+    await navigateTo('BoxDetail', { boxId: 'A-001' });
+    const entries = [buildEntry('later', { type: 'note', text: 'Lid is cracked' })];
+    api.handle('get', '/farms/{farmId}/timeline', () => ({ entries }));
+
+    await act(async () => {
+      api.updateSnapshot({});
+      await session.syncNow();
+    });
+    await act(async () => finishLoading());
+
+    expect(await screen.findByText('Lid is cracked')).toBeOnTheScreen();
+  });
+
   it('shows the weight with its gain, the sex and the lot', async () => {
     await openBox('A-001');
 

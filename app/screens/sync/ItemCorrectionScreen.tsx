@@ -7,8 +7,6 @@ import { getNumberKeyboard } from '@/app/forms/getNumberKeyboard';
 import { SubmitBar } from '@/app/forms/SubmitBar';
 import { EmptyBoxPicker } from '@/app/shared/boxPicker/EmptyBoxPicker';
 import { StackScreenFrame } from '@/app/shell/StackScreenFrame';
-import { ActionBar } from '@/components/ActionBar';
-import { ActionButton } from '@/components/ActionButton';
 import { DateTimeField } from '@/components/DateTimeField';
 import { FieldFrame } from '@/components/FieldFrame';
 import { FormTextField } from '@/components/FormTextField';
@@ -42,17 +40,12 @@ export function ItemCorrectionScreen({ route }: ScreenProps<'ItemCorrection'>) {
   }
 
   if (isPickingBox) {
-    const footer = (
-      <ActionBar>
-        <ActionButton
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={() => setIsPickingBox(false)}
-        />
-      </ActionBar>
-    );
     return (
-      <StackScreenFrame title={t('sync.chooseBox')} banner={null} footer={footer}>
+      <StackScreenFrame
+        title={t('sync.chooseBox')}
+        banner={null}
+        onBack={() => setIsPickingBox(false)}
+      >
         <EmptyBoxPicker onPick={pickBox} />
       </StackScreenFrame>
     );

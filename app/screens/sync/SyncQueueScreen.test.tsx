@@ -132,6 +132,19 @@ it.each([
   expect(api.listRequests('/crabs')).toHaveLength(1);
 });
 
+it('returns from the box picker to the correction', async () => {
+  const { session } = await renderApp({ snapshot, isOnline: false });
+  const [item] = await act(() =>
+    session.saveItems([{ kind: 'stocking', boxId: 'A-001', payload: { boxId: 'A-001' } }]),
+  );
+  await navigateTo('ItemCorrection', { item: item! });
+  await pressButton(/Choose an empty box/);
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Correct the entry')).toBeOnTheScreen();
+});
+
 it("warns when the phone's clock jumps back", async () => {
   const { device } = await renderApp({ snapshot, isOnline: false });
 
