@@ -60,7 +60,8 @@ export function RowBoxesScreen({ navigation, route }: ScreenProps<'RowBoxes'>) {
       <SelectedBoxesFooter
         boxes={selectedBoxes}
         onRefuse={showRefusal}
-        onFinish={selection.clearSelection}
+        // A live update can remove these boxes first, and the owner may have selected others since.
+        onFinish={() => selection.deselectBoxes(selection.boxIds)}
       />
     ) : (
       <RowBoxesFooter row={row} onRefuse={showRefusal} />

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildBox,
@@ -8,6 +8,7 @@ import {
   buildSnapshot,
   buildWorkerSnapshot,
 } from '@/test/helpers/builders';
+import { pressButton } from '@/test/helpers/controls';
 import { navigateTo, renderApp } from '@/test/helpers/renderApp';
 
 const BOXES = [buildBox('A-001', buildCrab()), buildBox('A-002'), ...buildRowBoxes('B', 2)];
@@ -52,6 +53,25 @@ describe('row form', () => {
 });
 
 describe('row boxes', () => {
+  it('keeps a selection made while an earlier deletion finishes', async () => {
+    const { api, session } = await renderRowBoxes();
+    api.handle('post', '/farms/{farmId}/box-deletions', () => undefined);
+    const finishDeletion = api.delay('/farms/{farmId}/box-deletions');
+    fireEvent.press(screen.getByRole('checkbox', { name: /A-002/ }));
+    await pressButton('Delete 1');
+    await pressButton('Delete');
+    await act(async () => {
+      api.updateSnapshot({ boxes: [], deletedBoxIds: ['A-002'] });
+      await session.syncNow();
+    });
+
+    fireEvent.press(screen.getByRole('checkbox', { name: /A-001/ }));
+    await act(async () => finishDeletion());
+    await screen.findByText(/deleted/);
+
+    expect(screen.getByRole('checkbox', { name: /A-001/ })).toBeChecked();
+  });
+
   it('previews the codes that follow the existing boxes', async () => {
     await renderRowBoxes();
     fireEvent.press(screen.getByText('Add boxes'));

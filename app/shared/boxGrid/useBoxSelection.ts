@@ -22,7 +22,10 @@ export function useBoxSelection(initialBoxIds: string[] = []) {
     });
   }, []);
   const toggleBox = useCallback((boxId: string) => toggleBoxes([boxId]), [toggleBoxes]);
+  const deselectBoxes = useCallback((deselectedIds: ReadonlySet<string>) => {
+    setBoxIds((current) => new Set([...current].filter((boxId) => !deselectedIds.has(boxId))));
+  }, []);
   const clearSelection = useCallback(() => setBoxIds(new Set()), []);
 
-  return { boxIds, boxes, toggleBox, toggleBoxes, clearSelection };
+  return { boxIds, boxes, toggleBox, toggleBoxes, deselectBoxes, clearSelection };
 }
